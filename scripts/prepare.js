@@ -1,0 +1,10 @@
+import { buildAll, dependencies } from './lib/build.js';
+import { ROOT } from './lib/run.js';
+
+// npm runs this after an install in the checkout, and again whenever it makes the package
+// (`npm pack`, or an install from a git URL). Only the package needs the build.
+const { npm_command: command, npm_config_local_prefix: projectDir } = process.env;
+const isInstallInCheckout = projectDir === ROOT && !['pack', 'publish'].includes(command);
+
+if (isInstallInCheckout) dependencies().markFresh();
+else await buildAll();
