@@ -1,0 +1,22 @@
+/** Bounds on input. Each sits above real use and keeps every total a safe integer. */
+export const limits = {
+  pricePerCratePaise: 1_00_00_000_00,
+  amountPaise: 1000_00_00_000_00,
+  crates: 1_00_000,
+  netWeightKg: 10_00_000,
+  nameLength: 120,
+  noteLength: 1000,
+  photosPerLot: 6,
+  defaultPageSize: 30,
+  pageSize: 200,
+  cursorLength: 400,
+  bodyBytes: 64 * 1024,
+  frameBytes: 4 * 1024,
+  framesPerSecond: 500,
+  subscriptionsPerSocket: 300,
+  socketsPerUser: 20,
+  socketAuthMs: 10_000,
+  socketIdleMs: 60_000,
+  socketBacklogBytes: 1024 * 1024,
+  queuedBids: 10_000,
+} as const;
