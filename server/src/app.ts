@@ -1,0 +1,87 @@
+import fastifyCors from '@fastify/cors';
+import fastifyHelmet from '@fastify/helmet';
+import fastifySwagger from '@fastify/swagger';
+import { describeProblemInEnglish, limits } from '@fruit-auction/contract';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { accountsSubject } from './accounts/routes';
+import { adminSubject } from './admin/routes';
+import { catalogueSubject } from './catalogue/routes';
+import type { Context } from './context';
+import type { Database } from './db/database';
+import { exploreSubject } from './explore/routes';
+import { replyWithError } from './http/errors';
+import { systemSubject } from './http/system-routes';
+import { serveWebApp } from './http/web-app';
+import { ledgerSubject } from './ledger/routes';
+import { marketSubject } from './market/routes';
+import { noticesSubject } from './notices/routes';
+import { paymentsSubject } from './payments/routes';
+import { photosSubject } from './photos/routes';
+import { purchasesSubject } from './purchases/routes';
+import { pushSubject } from './push/routes';
+import { usageSubject } from './usage/routes';
+
+z.config({ customError: describeProblemInEnglish });
+
+const securityHeaders = {
+  contentSecurityPolicy: {
+    directives: {
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'data:', 'blob:', 'https:'],
+      // The demo is opened over plain HTTP on a LAN.
+      upgradeInsecureRequests: null,
+    },
+  },
+  // The payment sheet is a popup that reports back to its opener.
+  crossOriginOpenerPolicy: false,
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+} as const;
+
+/** Builds the server without listening. Pass `jobs` to `startJobs`. */
+export async function buildApp(ctx: Context, database: Pick<Database, 'listen'>) {
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    bodyLimit: limits.bodyBytes,
+    trustProxy: (_address, hop) => hop < ctx.config.trustedProxies,
+    frameworkErrors: replyWithError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  await app.register(fastifyHelmet, securityHeaders);
+  // Any origin may call: the credential is a bearer token, which a browser never adds by itself.
+  await app.register(fastifyCors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  await app.register(fastifySwagger, {
+    openapi: {
+      info: { title: 'Fruit Auction API', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await serveWebApp(app, ctx.config.webDir);
+
+  void database;
+  const subjects = [
+    systemSubject,
+    accountsSubject,
+    adminSubject,
+    marketSubject,
+    catalogueSubject,
+    photosSubject,
+    exploreSubject,
+    purchasesSubject,
+    ledgerSubject,
+    paymentsSubject,
+    noticesSubject,
+    pushSubject,
+    usageSubject,
+  ];
+  for (const subject of subjects) await app.register(async (scope) => subject.routes(scope, ctx));
+  return { app, jobs: subjects.flatMap((subject) => subject.jobs ?? []) };
+}

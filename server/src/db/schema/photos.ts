@@ -1,0 +1,24 @@
+import { photoLabels } from '@fruit-auction/contract';
+import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment, primaryId } from '../columns';
+import { lots } from './catalogue';
+
+export const photoLabel = pgEnum('photo_label', photoLabels);
+
+export const lotImages = pgTable(
+  'lot_images',
+  {
+    id: primaryId(),
+    lotId: uuid()
+      .notNull()
+      .references(() => lots.id),
+    path: text().notNull(),
+    position: integer().notNull(),
+    label: photoLabel(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    placeholder: text().notNull(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [index().on(table.lotId, table.position)],
+);

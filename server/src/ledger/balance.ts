@@ -1,0 +1,14 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context } from '../context';
+import { only, queryRows } from '../db/database';
+
+/** One index lookup, however long the buyer's history. */
+export function outstandingPaiseOf(buyerId: SQLWrapper): SQL<number> {
+  return sql`coalesce((select balance_paise from ledger_entries
+    where ledger_entries.buyer_id = ${buyerId} order by entry_no desc limit 1), 0)`;
+}
+
+export async function readOutstandingPaise({ db }: Context, buyerId: string): Promise<number> {
+  const query = sql`select ${outstandingPaiseOf(sql`${buyerId}`)} as paise`;
+  return only(await queryRows<{ paise: number }>(db, query)).paise;
+}
