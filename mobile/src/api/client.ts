@@ -1,0 +1,91 @@
+import {
+  accountRoutes,
+  routePath,
+  type CallInput,
+  type Received,
+  type Route,
+} from '@fruit-auction/contract';
+import { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { currentSession, setSession } from '@/stores/session';
+import { ApiError, errorFromReply, hasStatus, unreachableError } from './ApiError';
+import { http } from './http';
+import { probeServer } from './reachability';
+
+export type Reply<R extends Route> = Received<R, 'reply'>;
+
+/** The input may be left out where the route needs none. */
+export type InputArgs<R extends Route, Options> =
+  object extends CallInput<R>
+    ? [input?: CallInput<R>, options?: Options]
+    : [input: CallInput<R>, options?: Options];
+
+const signedOutError = () => new ApiError(401, { code: 'signed_out', message: 'signed out' });
+
+async function send<Data>(config: AxiosRequestConfig, accessToken?: string): Promise<Data> {
+  const authorization = accessToken && `Bearer ${accessToken}`;
+  try {
+    const headers = { ...config.headers, Authorization: authorization };
+    return (await http.request<Data>({ ...config, headers })).data;
+  } catch (cause) {
+    if (!isAxiosError(cause) || isCancel(cause as unknown)) throw cause;
+    const { response } = cause;
+    const error = response ? errorFromReply(response.status, response.data) : unreachableError();
+    if (!error.isRefusal) void probeServer();
+    throw error;
+  }
+}
+
+let renewal: Promise<void> | undefined;
+
+async function exchangeRefreshToken(refreshToken: string): Promise<void> {
+  const stillCurrent = () => currentSession()?.refreshToken === refreshToken;
+  try {
+    const renewed = await call(accountRoutes.refresh, { body: { refreshToken } });
+    if (stillCurrent()) await setSession(renewed);
+  } catch (error) {
+    // Only the server's refusal signs out. A lost network, a restart or a rate limit does not.
+    if (hasStatus(error, 400, 401, 403) && stillCurrent()) await setSession(null);
+    throw error;
+  }
+}
+
+/** Replaces an access token that the server refused. Callers at the same time share one request. */
+export async function renewTokens(refusedAccessToken: string): Promise<void> {
+  const session = currentSession();
+  if (session?.accessToken !== refusedAccessToken) return;
+  renewal ??= exchangeRefreshToken(session.refreshToken).finally(() => (renewal = undefined));
+  await renewal;
+}
+
+/** Runs a request, and once more with a new token if it throws an `ApiError` with status 401. */
+export async function withAccessToken<Result>(
+  attempt: (accessToken: string) => Promise<Result>,
+): Promise<Result> {
+  const before = currentSession();
+  if (!before) throw signedOutError();
+  try {
+    return await attempt(before.accessToken);
+  } catch (error) {
+    if (!hasStatus(error, 401)) throw error;
+    await renewTokens(before.accessToken);
+    const after = currentSession();
+    if (after?.user.id !== before.user.id) throw signedOutError();
+    return attempt(after.accessToken);
+  }
+}
+
+/** Calls a route of the contract. Every failure is an `ApiError`. */
+export function call<R extends Route>(
+  route: R,
+  ...[input, options]: InputArgs<R, AxiosRequestConfig>
+): Promise<Reply<R>> {
+  const config: AxiosRequestConfig = {
+    method: route.method,
+    url: routePath(route, input?.params),
+    params: input?.query,
+    data: input?.body ?? (route.method === 'POST' ? {} : undefined),
+    ...options,
+    headers: { ...options?.headers, 'Idempotency-Key': input?.idempotencyKey },
+  };
+  return route.access === 'public' ? send(config) : withAccessToken((token) => send(config, token));
+}

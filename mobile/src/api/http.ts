@@ -1,0 +1,7 @@
+import { API_BASE } from '@fruit-auction/contract';
+import axios from 'axios';
+import { SERVER_ORIGIN } from '@/constants/server';
+
+export const API_URL = SERVER_ORIGIN + API_BASE;
+
+export const http = axios.create({ baseURL: API_URL, timeout: 12_000 });

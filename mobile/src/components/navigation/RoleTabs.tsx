@@ -1,0 +1,86 @@
+import type { ParseKeys } from 'i18next';
+import { useIsFocused } from 'expo-router';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { classes } from '@/utils/classes';
+import { InTabsContext } from './InTabsContext';
+
+export interface Destination {
+  /** The route file's name. */
+  name: string;
+  icon: IconName;
+  label: ParseKeys<'common'>;
+  raised?: boolean;
+}
+
+interface TabProps {
+  destination: Destination;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function Tab({ destination: { icon, label, raised }, selected, onPress }: TabProps) {
+  const { t } = useTranslation();
+  const tone = selected ? 'neutral' : 'muted';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={t(label)}
+      aria-selected={selected}
+      onPress={onPress}
+      className="min-h-16 flex-1 items-center justify-end gap-0.5 pb-1.5 active:opacity-70"
+    >
+      {raised ? (
+        <View className="-mt-5 h-14 w-14 items-center justify-center rounded-full border-4 border-background bg-primary">
+          <Icon name={icon} size={22} tone="inverse" />
+        </View>
+      ) : (
+        <Icon name={icon} size={22} tone={tone} />
+      )}
+      <Text variant="tab" tone={tone} numberOfLines={1}>
+        {t(label)}
+      </Text>
+      <View className={classes('h-1 w-1 rounded-full', selected && 'bg-foreground')} />
+    </Pressable>
+  );
+}
+
+function TabBar(props: BottomTabBarProps & { destinations: Destination[] }) {
+  const { state, navigation, insets, destinations } = props;
+  return (
+    <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="w-full max-w-app flex-row self-center">
+        {destinations.map((destination) => (
+          <Tab
+            key={destination.name}
+            destination={destination}
+            selected={state.routes[state.index]?.name === destination.name}
+            onPress={() => navigation.navigate(destination.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function RoleTabs({ destinations }: { destinations: Destination[] }) {
+  return (
+    <InTabsContext value>
+      <Tabs
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        // On the web an inactive tab is only stacked behind, where the keyboard still reaches it.
+        screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+        tabBar={(bar) => <TabBar {...bar} destinations={destinations} />}
+      />
+    </InTabsContext>
+  );
+}
+
+function WhileFocused({ children }: PropsWithChildren) {
+  return <View className={classes('flex-1', !useIsFocused() && 'web:invisible')}>{children}</View>;
+}

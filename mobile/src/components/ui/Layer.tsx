@@ -1,0 +1,36 @@
+import { useEffect, useId, type PropsWithChildren } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useOverlays } from '@/stores/overlays';
+import { OverlayHost } from './OverlayHost';
+
+interface LayerProps extends PropsWithChildren {
+  label: string;
+  onClose: () => void;
+}
+
+/** A full-screen modal, open while mounted, in which gestures, toasts and questions still work. */
+export function Layer({ label, onClose, children }: LayerProps) {
+  const id = useId();
+  useEffect(() => {
+    useOverlays.setState(({ layerIds }) => ({ layerIds: [...layerIds, id] }));
+    return () =>
+      useOverlays.setState(({ layerIds }) => ({
+        layerIds: layerIds.filter((open) => open !== id),
+      }));
+  }, [id]);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        {children}
+        <OverlayHost layerId={id} />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,112 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { solidFillOf } from '@/constants/tones';
+import { dismissToasts, useOverlays, type Toast } from '@/stores/overlays';
+import { classes } from '@/utils/classes';
+import { statusIcons } from './Banner';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+function ToastCard({ toast }: { toast: Toast }) {
+  const { t } = useTranslation();
+  const { title, message, tone = 'neutral', onPress } = toast;
+  const dismiss = () => dismissToasts((shown) => shown === toast);
+  return (
+    <View role="alert" className={classes('w-full max-w-md flex-row', solidFillOf[tone])}>
+      <Pressable
+        role="button"
+        onPress={() => {
+          dismiss();
+          onPress?.();
+        }}
+        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-4 active:opacity-70"
+      >
+        <Icon name={statusIcons[tone]} tone="inverse" />
+        <View className="flex-1">
+          <Text variant="strong" tone="inverse">
+            {title}
+          </Text>
+          {message ? (
+            <Text variant="caption" tone="inverse">
+              {message}
+            </Text>
+          ) : null}
+        </View>
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={t('dismiss')}
+        onPress={dismiss}
+        className="w-12 items-center justify-center active:opacity-70"
+      >
+        <Icon name="x" tone="inverse" />
+      </Pressable>
+    </View>
+  );
+}
+
+function Toasts() {
+  const toasts = useOverlays((overlays) => overlays.toasts);
+  const { top } = useSafeAreaInsets();
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-2 items-center gap-1"
+      style={{ top: top + 8 }}
+    >
+      {toasts.map((toast) => (
+        <ToastCard key={toast.key} toast={toast} />
+      ))}
+    </View>
+  );
+}
+
+function QuestionDialog() {
+  const { t } = useTranslation();
+  const question = useOverlays((overlays) => overlays.question);
+  if (!question) return null;
+  const decline = () => question.answer(false);
+  return (
+    <Modal transparent statusBarTranslucent aria-label={question.title} onRequestClose={decline}>
+      <View className="flex-1 items-center justify-center bg-black/60 p-gutter">
+        <ScrollView
+          className="w-full max-w-sm grow-0 border border-border bg-background"
+          contentContainerClassName="gap-3 p-gutter"
+        >
+          <Text variant="heading" role="heading">
+            {question.title}
+          </Text>
+          {question.message ? <Text>{question.message}</Text> : null}
+          <Button
+            label={question.confirmLabel}
+            variant={question.destructive ? 'danger' : 'primary'}
+            onPress={() => question.answer(true)}
+            className="mt-3"
+          />
+          <Button
+            label={question.cancelLabel ?? t('cancel')}
+            variant="secondary"
+            onPress={decline}
+          />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+/**
+ * Draws toasts and the open question, if its layer is the topmost. A modal covers whatever the
+ * root draws, and iOS presents a second modal only from inside the first.
+ */
+export function OverlayHost({ layerId }: { layerId?: string }) {
+  const isTopmost = useOverlays(({ layerIds }) => layerIds.at(-1) === layerId);
+  if (!isTopmost) return null;
+  return (
+    <>
+      <Toasts />
+      <QuestionDialog />
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { vars } from 'nativewind';
+import { View, type ViewProps } from 'react-native';
+import { colorVariables, palettes, type Scheme } from '@/constants/palette';
+import { SchemeContext } from '@/hooks/usePalette';
+
+const variables = {
+  light: vars(colorVariables(palettes.light)),
+  dark: vars(colorVariables(palettes.dark)),
+};
+
+/** Draws everything inside in one scheme, whatever the theme. */
+export function SchemeScope({ scheme, style, ...rest }: ViewProps & { scheme: Scheme }) {
+  return (
+    <SchemeContext value={scheme}>
+      <View style={[variables[scheme], style]} {...rest} />
+    </SchemeContext>
+  );
+}

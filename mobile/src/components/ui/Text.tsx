@@ -1,0 +1,22 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { textClassOf, type Tone } from '@/constants/tones';
+import { textVariants, type TextVariant } from '@/constants/typography';
+import { useTypeStyle } from '@/hooks/useTypeStyle';
+import { classes } from '@/utils/classes';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+}
+
+export function Text({ variant = 'body', tone, className, style, ...rest }: TextProps) {
+  const color = textClassOf[tone ?? (variant === 'label' ? 'muted' : 'neutral')];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={textVariants[variant].maxScale}
+      className={classes(color, className)}
+      style={[useTypeStyle(variant), style]}
+      {...rest}
+    />
+  );
+}

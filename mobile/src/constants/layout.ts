@@ -1,0 +1,2 @@
+export const GUTTER_PX = 24;
+export const APP_MAX_WIDTH_PX = 768;

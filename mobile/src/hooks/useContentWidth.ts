@@ -1,0 +1,12 @@
+import { useWindowDimensions } from 'react-native';
+import { APP_MAX_WIDTH_PX, GUTTER_PX } from '@/constants/layout';
+
+/** The width of the app's column, edge to edge. */
+export function useAppWidth(): number {
+  return Math.min(useWindowDimensions().width, APP_MAX_WIDTH_PX);
+}
+
+/** The width between the gutters. */
+export function useContentWidth(): number {
+  return useAppWidth() - 2 * GUTTER_PX;
+}

@@ -1,0 +1,27 @@
+export default {
+  wordmark: 'Fruit\nAuction',
+  tagline: 'Bid live in India’s mandis',
+  otherLanguage: 'हिन्दी',
+  identifier: 'Phone number or e-mail',
+  sendCode: 'Send code',
+  code: 'One-time code',
+  codeSentTo: 'We sent six digits to {{identifier}}.',
+  codeSentAgain: 'A new code is on its way',
+  sendAgain: 'Send again',
+  changeIdentifier: 'Change',
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+  demo: { title: 'Demo accounts', codeHint: 'In this demo the code is {{code}}.' },
+  profile: {
+    title: 'Your business',
+    intro:
+      'You are signed in as {{identifier}}. Browse as soon as you save this, and bid once the market approves you.',
+    businessName: 'Business name',
+    gstNo: 'GST number (optional)',
+    contactName: 'Contact name',
+    homeMandis: 'Home mandis',
+    homeMandisHint: 'Their auctions are shown first. You can still bid in any mandi.',
+    save: 'Save profile',
+  },
+  errors: {},
+};

@@ -1,0 +1,6 @@
+import type english from '../en/operator';
+import type { Translation } from '../translation';
+
+export default {
+  errors: {},
+} satisfies Translation<typeof english>;
