@@ -19,7 +19,14 @@ const forbidImports = (files, patterns, ignores = []) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/coverage/', 'data/', 'mobile/expo-env.d.ts']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/coverage/',
+    'data/',
+    'e2e/scratch/',
+    'mobile/expo-env.d.ts',
+  ]),
   js.configs.recommended,
   typescript.configs.recommended,
   {
