@@ -1,0 +1,43 @@
+import { addDays, fromIst, matchKey, tradedGrades, type LotFilters } from '@fruit-auction/contract';
+import { and, eq, gte, inArray, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { shownToBuyers } from '../catalogue/lot-view';
+import { lots } from '../db/schema/catalogue';
+
+/** The contract's `paisePerKg` in SQL, rounded half up. Given sums, it is the weighted price. */
+export function paisePerKgSql(amountPaise: SQLWrapper, netWeightKg: SQLWrapper): SQL<number> {
+  return sql`div(2 * (${amountPaise}) + (${netWeightKg}), 2 * (${netWeightKg}))::bigint`;
+}
+
+/** At the high bid, or at the starting price before one. */
+export const currentPaisePerKg = paisePerKgSql(
+  sql`coalesce(${lots.pricePerCratePaise}, ${lots.startPricePaise}) * ${lots.crates}`,
+  lots.netWeightKg,
+);
+
+// Statuses are written out, never passed as parameters, so that the partial indexes always apply.
+export const isOpen = sql`${lots.status} in ('draft', 'live')`;
+export const isSold = sql`${lots.status} = 'sold'`;
+
+/** Live and upcoming lots. Staff explore what buyers see, so every count means the same to all. */
+export const onOffer = sql`(${isOpen} and ${shownToBuyers})`;
+
+/** Between two days in IST, both included. */
+export function soldBetween(from: string, to: string) {
+  return and(
+    isSold,
+    // True of every sale, but naming the grades lets the index skip to the period within each.
+    inArray(lots.grade, [...tradedGrades]),
+    gte(lots.closedAt, fromIst(from)),
+    lt(lots.closedAt, fromIst(addDays(to, 1))),
+  );
+}
+
+export function matching({ fruit, variety, mandiId, grade, size }: LotFilters) {
+  return and(
+    fruit ? eq(lots.fruit, fruit) : undefined,
+    variety ? eq(lots.varietyKey, matchKey(variety)) : undefined,
+    mandiId && inArray(lots.mandiId, mandiId),
+    grade && inArray(lots.grade, grade),
+    size && inArray(lots.size, size),
+  );
+}
