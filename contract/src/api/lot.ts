@@ -1,6 +1,26 @@
 import { z } from 'zod';
 import { grades, lotStatuses, photoLabels, sizes } from '../enums';
+import { blankable, nameText, noteText, pricePaise } from '../fields';
+import { limits } from '../limits';
+import { flag } from '../problems';
 import { mandiSummary } from './market';
+
+export const lotInput = z.object({
+  variety: nameText,
+  grade: z.enum(grades),
+  size: z.enum(sizes),
+  crates: z.int().min(1).max(limits.crates),
+  /** Of the whole lot, to the gram. */
+  netWeightKg: z
+    .number()
+    .min(0.001)
+    .max(limits.netWeightKg)
+    .refine((kg) => Number(kg.toFixed(3)) === kg, flag('too_many_decimals')),
+  startPricePaise: pricePaise,
+  minIncrementPaise: pricePaise,
+  notes: blankable(noteText),
+});
+export type LotInput = z.output<typeof lotInput>;
 
 /** The URLs are paths on the server, and their content never changes. */
 export const lotImage = z.object({
@@ -58,6 +78,8 @@ export const lot = lotState.extend({
   purchaseId: z.string().nullable(),
   /** Only the mandi's staff get this. */
   leaderName: z.string().nullable(),
+  /** The lot that this one was relisted as. Only the mandi's staff get this. */
+  relistedAsId: z.string().nullable(),
 });
 export type Lot = z.output<typeof lot>;
 

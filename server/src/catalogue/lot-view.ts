@@ -85,6 +85,7 @@ export async function selectLots(
       watched,
       purchaseId: oversees || leaderId === actor.id ? purchaseId : null,
       leaderName: oversees ? leaderName : null,
+      relistedAsId: oversees ? lot.relistedAsId : null,
     };
   });
 }

@@ -2,6 +2,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { uuidArray } from '../db/database';
 import { sessions } from '../db/schema/catalogue';
+import { conflict } from '../http/errors';
+
+export function requireNotClosed(session: typeof sessions.$inferSelect): void {
+  if (session.status === 'closed') throw conflict('session_closed', 'this session has closed');
+}
 
 export async function markSessionLive(tx: Context, sessionId: string): Promise<void> {
   await tx.db

@@ -10,6 +10,7 @@ import {
   text,
   unique,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { moment, paise, primaryId } from '../columns';
 import { buyerProfiles, users } from './accounts';
@@ -34,7 +35,12 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id),
   },
-  (table) => [index().on(table.status, table.startsAt, table.id)],
+  (table) => [
+    index().on(table.startsAt, table.id),
+    index().on(table.status, table.startsAt, table.id),
+    index().on(table.mandiId, table.status, table.startsAt, table.id),
+    index().on(table.fruit, table.status, table.startsAt, table.id),
+  ],
 );
 
 export const lots = pgTable(
@@ -59,6 +65,7 @@ export const lots = pgTable(
     startPricePaise: paise().notNull(),
     minIncrementPaise: paise().notNull(),
     notes: text(),
+    relistedAsId: uuid().references((): AnyPgColumn => lots.id, { onDelete: 'set null' }),
     // The columns from here on are written by auction/ alone.
     status: lotStatus().notNull().default('draft'),
     seq: integer().notNull().default(0),
@@ -80,6 +87,13 @@ export const lots = pgTable(
     index('lots_live_by_leader')
       .on(table.leaderId)
       .where(sql`status = 'live'`),
+    // Every bid rewrites its lot's row, so the other indexes leave live lots out.
+    index('lots_by_variety')
+      .on(table.fruit, table.varietyKey)
+      .where(sql`status <> 'live'`),
+    index('lots_relisted')
+      .on(table.relistedAsId)
+      .where(sql`relisted_as_id is not null`),
     check(
       'lots_positive',
       sql`crates > 0 and net_weight_kg > 0 and start_price_paise > 0 and min_increment_paise > 0`,
