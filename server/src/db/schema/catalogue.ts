@@ -91,6 +91,23 @@ export const lots = pgTable(
     index('lots_by_variety')
       .on(table.fruit, table.varietyKey)
       .where(sql`status <> 'live'`),
+    index('lots_drafts_by_fruit')
+      .on(table.fruit, table.grade, table.size)
+      .where(sql`status = 'draft'`),
+    // Covers the price history, which then never reads the table.
+    index('lots_sold_prices')
+      .on(
+        table.fruit,
+        table.grade,
+        table.closedAt,
+        table.size,
+        table.mandiId,
+        table.pricePerCratePaise,
+        table.crates,
+        table.netWeightKg,
+        table.varietyKey,
+      )
+      .where(sql`status = 'sold'`),
     index('lots_relisted')
       .on(table.relistedAsId)
       .where(sql`relisted_as_id is not null`),
