@@ -105,6 +105,7 @@ CREATE TABLE "lots" (
 	"start_price_paise" bigint NOT NULL,
 	"min_increment_paise" bigint NOT NULL,
 	"notes" text,
+	"relisted_as_id" uuid,
 	"status" "lot_status" DEFAULT 'draft' NOT NULL,
 	"seq" integer DEFAULT 0 NOT NULL,
 	"started_at" timestamp (3) with time zone,
@@ -132,6 +133,15 @@ CREATE TABLE "sessions" (
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"status" "session_status" DEFAULT 'scheduled' NOT NULL,
 	"operator_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "grade_guides" (
+	"fruit" text NOT NULL,
+	"language" text NOT NULL,
+	"wording" jsonb NOT NULL,
+	"edited_by" uuid NOT NULL,
+	"edited_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "grade_guides_fruit_language_pk" PRIMARY KEY("fruit","language")
 );
 --> statement-breakpoint
 CREATE TABLE "watches" (
@@ -291,9 +301,11 @@ ALTER TABLE "lot_bidders" ADD CONSTRAINT "lot_bidders_lot_id_lots_id_fk" FOREIGN
 ALTER TABLE "lot_bidders" ADD CONSTRAINT "lot_bidders_buyer_id_buyer_profiles_user_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."buyer_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_mandi_id_mandis_id_fk" FOREIGN KEY ("mandi_id") REFERENCES "public"."mandis"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lots" ADD CONSTRAINT "lots_relisted_as_id_lots_id_fk" FOREIGN KEY ("relisted_as_id") REFERENCES "public"."lots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_leader_id_buyer_profiles_user_id_fk" FOREIGN KEY ("leader_id") REFERENCES "public"."buyer_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_mandi_id_mandis_id_fk" FOREIGN KEY ("mandi_id") REFERENCES "public"."mandis"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grade_guides" ADD CONSTRAINT "grade_guides_edited_by_users_id_fk" FOREIGN KEY ("edited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watches" ADD CONSTRAINT "watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watches" ADD CONSTRAINT "watches_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_buyer_id_buyer_profiles_user_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."buyer_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -316,7 +328,14 @@ CREATE INDEX "staff_actions_created_at_id_index" ON "staff_actions" USING btree 
 CREATE INDEX "lot_bidders_buyer_id_joined_at_index" ON "lot_bidders" USING btree ("buyer_id","joined_at");--> statement-breakpoint
 CREATE INDEX "lots_live_by_end" ON "lots" USING btree ("ends_at") WHERE status = 'live';--> statement-breakpoint
 CREATE INDEX "lots_live_by_leader" ON "lots" USING btree ("leader_id") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "lots_by_variety" ON "lots" USING btree ("fruit","variety_key") WHERE status <> 'live';--> statement-breakpoint
+CREATE INDEX "lots_drafts_by_fruit" ON "lots" USING btree ("fruit","grade","size") WHERE status = 'draft';--> statement-breakpoint
+CREATE INDEX "lots_sold_prices" ON "lots" USING btree ("fruit","grade","closed_at","size","mandi_id","price_per_crate_paise","crates","net_weight_kg","variety_key") WHERE status = 'sold';--> statement-breakpoint
+CREATE INDEX "lots_relisted" ON "lots" USING btree ("relisted_as_id") WHERE relisted_as_id is not null;--> statement-breakpoint
+CREATE INDEX "sessions_starts_at_id_index" ON "sessions" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_status_starts_at_id_index" ON "sessions" USING btree ("status","starts_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_mandi_id_status_starts_at_id_index" ON "sessions" USING btree ("mandi_id","status","starts_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_fruit_status_starts_at_id_index" ON "sessions" USING btree ("fruit","status","starts_at","id");--> statement-breakpoint
 CREATE INDEX "watches_lot_id_index" ON "watches" USING btree ("lot_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "open_items_buyer_id_entry_no_index" ON "open_items" USING btree ("buyer_id","entry_no");--> statement-breakpoint
