@@ -11,8 +11,9 @@ import {
   pageQuery,
   uuid,
 } from '../fields';
+import { paisePerKg } from '../money';
 import { defineRoutes } from '../route';
-import { lot } from './lot';
+import { lot, type Lot } from './lot';
 import { mandiSummary } from './market';
 
 export type TradedGrade = (typeof tradedGrades)[number];
@@ -26,6 +27,13 @@ export const pricePeriodDays = [7, 30, 90] as const;
 export const MIN_SALES_FOR_PRICE = 3;
 export const RECENT_SALES_DAYS = 30;
 export const MAX_WATCHED_LOTS = 100;
+
+type Priced = Pick<Lot, 'pricePerCratePaise' | 'startPricePaise' | 'crates' | 'netWeightKg'>;
+
+/** At the high bid, or at the starting price before one. */
+export function lotPaisePerKg(lot: Priced): number {
+  return paisePerKg((lot.pricePerCratePaise ?? lot.startPricePaise) * lot.crates, lot.netWeightKg);
+}
 
 export const lotFilters = z.object({
   fruit: fruitName.optional(),
