@@ -11,6 +11,7 @@ import { mandis } from '../db/schema/market';
 import { billCounters, purchases } from '../db/schema/purchases';
 import { postEntries } from '../ledger/post-entries';
 import { readMarketDetails } from '../market/details';
+import { searchKey } from './filter';
 
 export type SoldLot = LotRow & { leaderId: string; pricePerCratePaise: number };
 
@@ -54,23 +55,28 @@ export async function recordSales(tx: Context, soldLots: readonly SoldLot[]) {
   const createdAt = tx.clock.now();
   const year = financialYear(createdAt);
   const firstSerial = await takeSerials(tx, year, soldLots.length);
-  const sales = soldLots.map((lot, index) => ({
-    id: randomUUID(),
-    lotId: lot.id,
-    buyerId: lot.leaderId,
-    pricePerCratePaise: lot.pricePerCratePaise,
-    crates: lot.crates,
-    ...invoiceFor(lot.pricePerCratePaise, lot.crates),
-    financialYear: year,
-    billSerial: firstSerial + index,
-    billNo: billNumber(year, firstSerial + index),
-    parties: {
-      market,
-      buyer: party(buyerRows, lot.leaderId),
-      mandi: party(mandiRows, lot.mandiId),
-    },
-    createdAt,
-  }));
+  const sales = soldLots.map((lot, index) => {
+    const billNo = billNumber(year, firstSerial + index);
+    const mandi = party(mandiRows, lot.mandiId);
+    return {
+      id: randomUUID(),
+      lotId: lot.id,
+      buyerId: lot.leaderId,
+      pricePerCratePaise: lot.pricePerCratePaise,
+      crates: lot.crates,
+      ...invoiceFor(lot.pricePerCratePaise, lot.crates),
+      financialYear: year,
+      billSerial: firstSerial + index,
+      billNo,
+      parties: { market, buyer: party(buyerRows, lot.leaderId), mandi },
+      mandiId: lot.mandiId,
+      fruit: lot.fruit,
+      grade: lot.grade,
+      netWeightGrams: Math.round(lot.netWeightKg * 1000),
+      searchKey: searchKey(lot.variety, lot.fruit, mandi.name, mandi.city, billNo),
+      createdAt,
+    };
+  });
   await insertRows(tx.db, purchases, sales);
   await postEntries(
     tx,

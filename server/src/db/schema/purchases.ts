@@ -12,8 +12,9 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { moment, paise, primaryId } from '../columns';
-import { buyerProfiles } from './accounts';
-import { lots } from './catalogue';
+import { buyerProfiles, users } from './accounts';
+import { grade, lots } from './catalogue';
+import { mandis } from './market';
 
 export const dispatchStatus = pgEnum('dispatch_status', dispatchStatuses);
 
@@ -44,12 +45,47 @@ export const purchases = pgTable(
     billSerial: integer().notNull(),
     billNo: text().notNull(),
     parties: jsonb().$type<Parties>().notNull(),
+    // Copies of the sold lot's facts, so that filters and totals need no join.
+    mandiId: uuid()
+      .notNull()
+      .references(() => mandis.id),
+    fruit: text().notNull(),
+    grade: grade().notNull(),
+    netWeightGrams: integer().notNull(),
+    /** Variety, fruit, mandi, city and bill number, as `searchKey` writes them. */
+    searchKey: text().notNull(),
     dispatch: dispatchStatus().notNull().default('awaiting'),
+    dispatchedAt: moment(),
+    dispatchedBy: uuid().references(() => users.id),
+    vehicleNo: text(),
     createdAt: moment().notNull(),
   },
   (table) => [
     unique().on(table.financialYear, table.billSerial),
-    index().on(table.buyerId, table.createdAt, table.id),
+    // The first three columns give the order. The rest let filters and totals skip the table,
+    // in which one buyer's rows lie a page apart.
+    index('purchases_history').on(
+      table.buyerId,
+      table.createdAt,
+      table.billSerial,
+      table.id,
+      table.amountPaise,
+      table.feePaise,
+      table.crates,
+      table.netWeightGrams,
+      table.grade,
+      table.dispatch,
+      table.mandiId,
+      table.fruit,
+      table.searchKey,
+    ),
+    index('purchases_awaiting')
+      .on(table.mandiId, table.buyerId, table.createdAt, table.billSerial, table.crates)
+      .where(sql`dispatch = 'awaiting'`),
+    index('purchases_dispatched')
+      .on(table.mandiId, table.dispatchedAt, table.id)
+      .where(sql`dispatch = 'dispatched'`),
+    check('purchases_dispatch_dated', sql`(dispatch = 'awaiting') = (dispatched_at is null)`),
     check(
       'purchases_add_up',
       sql`amount_paise = price_per_crate_paise * crates and total_paise = amount_paise + fee_paise`,
