@@ -270,10 +270,19 @@ CREATE TABLE "purchases" (
 	"bill_serial" integer NOT NULL,
 	"bill_no" text NOT NULL,
 	"parties" jsonb NOT NULL,
+	"mandi_id" uuid NOT NULL,
+	"fruit" text NOT NULL,
+	"grade" "grade" NOT NULL,
+	"net_weight_grams" integer NOT NULL,
+	"search_key" text NOT NULL,
 	"dispatch" "dispatch_status" DEFAULT 'awaiting' NOT NULL,
+	"dispatched_at" timestamp (3) with time zone,
+	"dispatched_by" uuid,
+	"vehicle_no" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "purchases_lotId_unique" UNIQUE("lot_id"),
 	CONSTRAINT "purchases_financialYear_billSerial_unique" UNIQUE("financial_year","bill_serial"),
+	CONSTRAINT "purchases_dispatch_dated" CHECK ((dispatch = 'awaiting') = (dispatched_at is null)),
 	CONSTRAINT "purchases_add_up" CHECK (amount_paise = price_per_crate_paise * crates and total_paise = amount_paise + fee_paise)
 );
 --> statement-breakpoint
@@ -319,6 +328,8 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_purchase_id_purchases_id_fk" FOR
 ALTER TABLE "lot_images" ADD CONSTRAINT "lot_images_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_buyer_id_buyer_profiles_user_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."buyer_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_mandi_id_mandis_id_fk" FOREIGN KEY ("mandi_id") REFERENCES "public"."mandis"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_dispatched_by_users_id_fk" FOREIGN KEY ("dispatched_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "logins_user_id_index" ON "logins" USING btree ("user_id");--> statement-breakpoint
@@ -346,7 +357,9 @@ CREATE INDEX "notices_user_id_created_at_id_index" ON "notices" USING btree ("us
 CREATE INDEX "notices_push_due" ON "notices" USING btree ("created_at") WHERE push_due;--> statement-breakpoint
 CREATE INDEX "payments_buyer_id_created_at_id_index" ON "payments" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "lot_images_lot_id_position_index" ON "lot_images" USING btree ("lot_id","position");--> statement-breakpoint
-CREATE INDEX "purchases_buyer_id_created_at_id_index" ON "purchases" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "purchases_history" ON "purchases" USING btree ("buyer_id","created_at","bill_serial","id","amount_paise","fee_paise","crates","net_weight_grams","grade","dispatch","mandi_id","fruit","search_key");--> statement-breakpoint
+CREATE INDEX "purchases_awaiting" ON "purchases" USING btree ("mandi_id","buyer_id","created_at","bill_serial","crates") WHERE dispatch = 'awaiting';--> statement-breakpoint
+CREATE INDEX "purchases_dispatched" ON "purchases" USING btree ("mandi_id","dispatched_at","id") WHERE dispatch = 'dispatched';--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_login_id_index" ON "push_tokens" USING btree ("login_id");--> statement-breakpoint
 CREATE INDEX "usage_events_created_at_index" ON "usage_events" USING btree ("created_at");
