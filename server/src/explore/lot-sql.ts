@@ -15,7 +15,7 @@ export const currentPaisePerKg = paisePerKgSql(
 );
 
 // Statuses are written out, never passed as parameters, so that the partial indexes always apply.
-export const isOpen = sql`${lots.status} in ('draft', 'live')`;
+export const isOpen = sql`(${lots.status} = 'draft' or ${lots.status} = 'live')`;
 export const isSold = sql`${lots.status} = 'sold'`;
 
 /** Live and upcoming lots. Staff explore what buyers see, so every count means the same to all. */
