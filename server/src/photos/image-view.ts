@@ -3,9 +3,10 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { uuidArray } from '../db/database';
 import { lotImages } from '../db/schema/photos';
+import { fileName, type Rendition } from './files';
 
-function imageView(row: typeof lotImages.$inferSelect): LotImage {
-  const url = (rendition: string) => `${API_BASE}/photos/${row.path}-${rendition}.jpg`;
+export function imageView(row: typeof lotImages.$inferSelect): LotImage {
+  const url = (rendition: Rendition) => `${API_BASE}/photos/${fileName(row.path, rendition)}`;
   return {
     ...row,
     url: url('full'),

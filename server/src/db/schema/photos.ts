@@ -12,6 +12,7 @@ export const lotImages = pgTable(
     lotId: uuid()
       .notNull()
       .references(() => lots.id),
+    /** Names the files. A relisted lot shares them with its original. */
     path: text().notNull(),
     position: integer().notNull(),
     label: photoLabel(),
@@ -20,5 +21,11 @@ export const lotImages = pgTable(
     placeholder: text().notNull(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.lotId, table.position)],
+  (table) => [index().on(table.lotId, table.position), index().on(table.path)],
 );
+
+/** Files that may have no row in `lot_images`, noted first so that a crash cannot strand them. */
+export const loosePhotos = pgTable('loose_photos', {
+  path: text().primaryKey(),
+  since: moment().notNull(),
+});
