@@ -240,6 +240,11 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_positive" CHECK (amount_paise > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "loose_photos" (
+	"path" text PRIMARY KEY NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "lot_images" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"lot_id" uuid NOT NULL,
@@ -357,6 +362,7 @@ CREATE INDEX "notices_user_id_created_at_id_index" ON "notices" USING btree ("us
 CREATE INDEX "notices_push_due" ON "notices" USING btree ("created_at") WHERE push_due;--> statement-breakpoint
 CREATE INDEX "payments_buyer_id_created_at_id_index" ON "payments" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "lot_images_lot_id_position_index" ON "lot_images" USING btree ("lot_id","position");--> statement-breakpoint
+CREATE INDEX "lot_images_path_index" ON "lot_images" USING btree ("path");--> statement-breakpoint
 CREATE INDEX "purchases_history" ON "purchases" USING btree ("buyer_id","created_at","bill_serial","id","amount_paise","fee_paise","crates","net_weight_grams","grade","dispatch","mandi_id","fruit","search_key");--> statement-breakpoint
 CREATE INDEX "purchases_awaiting" ON "purchases" USING btree ("mandi_id","buyer_id","created_at","bill_serial","crates") WHERE dispatch = 'awaiting';--> statement-breakpoint
 CREATE INDEX "purchases_dispatched" ON "purchases" USING btree ("mandi_id","dispatched_at","id") WHERE dispatch = 'dispatched';--> statement-breakpoint
