@@ -1,4 +1,3 @@
-import { photoLabels } from '@fruit-auction/contract';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import type { Context } from '../src/context';
@@ -50,7 +49,7 @@ export async function attachPhoto(ctx: Context, lotId: string, position: number)
     : renderOnce('plain', () => plainPicture().png().toBuffer()));
   const path = crypto.randomUUID();
   await writePhotoFiles(ctx, path, jpegs);
-  const label = drawsFruit && photoLabels.includes(view) ? view : null;
+  const label = drawsFruit ? view : null;
   await ctx.db
     .insert(lotImages)
     .values({ ...facts, lotId, position, path, label, createdAt: ctx.clock.now() });
