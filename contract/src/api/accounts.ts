@@ -46,6 +46,9 @@ export const codeAnswer = codeRequest.extend({
     .refine((code) => /^\d{6}$/.test(code), flag('bad_code')),
 });
 
+/** How long usage events are kept. The app's data notice states it. */
+export const USAGE_KEPT_DAYS = 180;
+
 export const accountRoutes = defineRoutes({
   requestCode: {
     method: 'POST',
@@ -86,5 +89,32 @@ export const accountRoutes = defineRoutes({
     access: ['buyer'],
     body: profileInput,
     reply: user,
+  },
+  saveSettings: {
+    method: 'PATCH',
+    path: '/me/settings',
+    summary: 'Change the language of pushed alerts, or which alerts are muted',
+    access: roles,
+    body: z.object({
+      language: z.enum(languages).optional(),
+      mutedAlerts: z.array(z.enum(alertGroups)).max(50).optional(),
+    }),
+    reply: user,
+  },
+  registerPush: {
+    method: 'PUT',
+    path: '/me/push-token',
+    summary: "Send this user's alerts to a phone, until this sign-in ends",
+    access: roles,
+    body: z.object({ token: z.string().regex(/^Expo(nent)?PushToken\[[!-~]{1,200}\]$/) }),
+    reply: z.object({ enabled: z.boolean() }),
+  },
+  lotViewed: {
+    method: 'POST',
+    path: '/usage/lot-viewed',
+    summary: 'Record that the user opened a lot',
+    access: roles,
+    body: z.object({ lotId: uuid }),
+    reply: done,
   },
 });

@@ -1,6 +1,7 @@
 import type { ServerInfo } from '@fruit-auction/contract';
 import type { AccountSettings } from '../accounts/settings';
 import type { PaymentSettings } from '../payments/settings';
+import type { PushSettings } from '../push/settings';
 
 export interface Config {
   mode: ServerInfo['mode'];
@@ -15,4 +16,6 @@ export interface Config {
   trustedProxies: number;
   accounts: AccountSettings;
   payments: PaymentSettings;
+  /** Absent while push is off. */
+  push?: PushSettings;
 }

@@ -1,6 +1,6 @@
 import { buyerStatuses, languages, roles, type AlertGroup } from '@fruit-auction/contract';
 import { sql } from 'drizzle-orm';
-import { check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, paise, primaryId } from '../columns';
 import { mandis } from './market';
 
@@ -28,6 +28,9 @@ export const users = pgTable(
   ],
 );
 
+/** Short enough to fit a page cursor in any script. */
+export const buyerSortName = sql<string>`left(lower(business_name), 40)`;
+
 /** This row is also the buyer's lock: see `lockBuyers`. */
 export const buyerProfiles = pgTable(
   'buyer_profiles',
@@ -42,7 +45,10 @@ export const buyerProfiles = pgTable(
     status: buyerStatus().notNull().default('pending'),
     creditLimitPaise: paise().notNull().default(0),
   },
-  () => [check('buyer_profiles_limit', sql`credit_limit_paise >= 0`)],
+  (table) => [
+    check('buyer_profiles_limit', sql`credit_limit_paise >= 0`),
+    index('buyer_profiles_by_name').on(buyerSortName, table.userId),
+  ],
 );
 
 /** One sign-in on one device. Its tokens die with it. */
@@ -70,3 +76,18 @@ export const refreshTokens = pgTable(
   },
   (table) => [index().on(table.loginId)],
 );
+
+/** The one outstanding code of a phone number or e-mail address. */
+export const signInCodes = pgTable('sign_in_codes', {
+  identifier: text().primaryKey(),
+  codeHash: text().notNull(),
+  triesLeft: integer().notNull(),
+  expiresAt: moment().notNull(),
+});
+
+/** In the database, so that a limit holds across servers and restarts. */
+export const rateCounters = pgTable('rate_counters', {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  resetsAt: moment().notNull(),
+});

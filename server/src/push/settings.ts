@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export interface PushSettings {
+  /** Expo's push API, without `/send`. */
+  apiUrl: string;
+  accessToken?: string;
+}
+
+export const pushEnv = z
+  .object({
+    PUSH: z.enum(['on', 'off']).default('off'),
+    PUSH_API_URL: z.url({ protocol: /^https?$/ }).default('https://exp.host/--/api/v2/push'),
+    PUSH_ACCESS_TOKEN: z.string().optional(),
+  })
+  .transform((env): PushSettings | undefined =>
+    env.PUSH === 'on'
+      ? { apiUrl: env.PUSH_API_URL.replace(/\/$/, ''), accessToken: env.PUSH_ACCESS_TOKEN }
+      : undefined,
+  );
