@@ -28,10 +28,23 @@ CREATE TABLE "logins" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "rate_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "refresh_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"login_id" uuid NOT NULL,
 	"used_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"identifier" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -291,6 +304,13 @@ CREATE TABLE "purchases" (
 	CONSTRAINT "purchases_add_up" CHECK (amount_paise = price_per_crate_paise * crates and total_paise = amount_paise + fee_paise)
 );
 --> statement-breakpoint
+CREATE TABLE "push_tickets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"check_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -337,6 +357,7 @@ ALTER TABLE "purchases" ADD CONSTRAINT "purchases_mandi_id_mandis_id_fk" FOREIGN
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_dispatched_by_users_id_fk" FOREIGN KEY ("dispatched_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "buyer_profiles_by_name" ON "buyer_profiles" USING btree (left(lower(business_name), 40),"user_id");--> statement-breakpoint
 CREATE INDEX "logins_user_id_index" ON "logins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_login_id_index" ON "refresh_tokens" USING btree ("login_id");--> statement-breakpoint
 CREATE INDEX "staff_actions_subject_id_created_at_index" ON "staff_actions" USING btree ("subject_id","created_at");--> statement-breakpoint
@@ -366,6 +387,7 @@ CREATE INDEX "lot_images_path_index" ON "lot_images" USING btree ("path");--> st
 CREATE INDEX "purchases_history" ON "purchases" USING btree ("buyer_id","created_at","bill_serial","id","amount_paise","fee_paise","crates","net_weight_grams","grade","dispatch","mandi_id","fruit","search_key");--> statement-breakpoint
 CREATE INDEX "purchases_awaiting" ON "purchases" USING btree ("mandi_id","buyer_id","created_at","bill_serial","crates") WHERE dispatch = 'awaiting';--> statement-breakpoint
 CREATE INDEX "purchases_dispatched" ON "purchases" USING btree ("mandi_id","dispatched_at","id") WHERE dispatch = 'dispatched';--> statement-breakpoint
+CREATE INDEX "push_tickets_check_at_index" ON "push_tickets" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_login_id_index" ON "push_tokens" USING btree ("login_id");--> statement-breakpoint
 CREATE INDEX "usage_events_created_at_index" ON "usage_events" USING btree ("created_at");
