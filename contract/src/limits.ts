@@ -19,4 +19,5 @@ export const limits = {
   socketIdleMs: 60_000,
   socketBacklogBytes: 1024 * 1024,
   queuedBids: 10_000,
+  queuedBidsPerUser: 500,
 } as const;

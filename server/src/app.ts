@@ -11,6 +11,8 @@ import {
 import { z } from 'zod';
 import { accountsSubject } from './accounts/routes';
 import { adminSubject } from './admin/routes';
+import { BidQueue } from './auction/bid-queue';
+import { auctionSubject } from './auction/routes';
 import { catalogueSubject } from './catalogue/routes';
 import type { Context } from './context';
 import type { Database } from './db/database';
@@ -19,6 +21,7 @@ import { replyWithError } from './http/errors';
 import { systemSubject } from './http/system-routes';
 import { serveWebApp } from './http/web-app';
 import { ledgerSubject } from './ledger/routes';
+import { liveSubject } from './live/routes';
 import { marketSubject } from './market/routes';
 import { noticesSubject } from './notices/routes';
 import { paymentsSubject } from './payments/routes';
@@ -66,13 +69,15 @@ export async function buildApp(ctx: Context, database: Pick<Database, 'listen'>)
   });
   await serveWebApp(app, ctx.config.webDir);
 
-  void database;
+  const bidQueue = new BidQueue(ctx);
   const subjects = [
     systemSubject,
     accountsSubject,
     adminSubject,
     marketSubject,
     catalogueSubject,
+    auctionSubject(bidQueue),
+    liveSubject(bidQueue, database),
     photosSubject,
     exploreSubject,
     purchasesSubject,
@@ -83,5 +88,5 @@ export async function buildApp(ctx: Context, database: Pick<Database, 'listen'>)
     usageSubject,
   ];
   for (const subject of subjects) await app.register(async (scope) => subject.routes(scope, ctx));
-  return { app, jobs: subjects.flatMap((subject) => subject.jobs ?? []) };
+  return { app, bidQueue, jobs: subjects.flatMap((subject) => subject.jobs ?? []) };
 }

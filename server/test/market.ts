@@ -1,12 +1,15 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { isNotNull } from 'drizzle-orm';
 import { pino } from 'pino';
 import { buildApp } from '../src/app';
+import { closeDueLots } from '../src/auction/closing';
 import { databaseClock, manualClock } from '../src/clock';
 import type { Config } from '../src/config/config';
 import { openPglite } from '../src/db/pglite';
 import { openPostgres } from '../src/db/postgres';
+import { heartbeat } from '../src/db/schema/auction';
 import { startJobs } from '../src/jobs';
 import { fixtures } from './fixtures';
 import { createDatabase } from './postgres';
@@ -33,19 +36,28 @@ export async function openMarket(options: MarketOptions = {}) {
   const config = { ...testConfig, photoDir, ...options.config };
   const ctx = { db: database.db, clock, config, log };
 
-  const { app, jobs } = await buildApp(ctx, database);
+  const { app, bidQueue, jobs } = await buildApp(ctx, database);
   const url = await app.listen({ host: '127.0.0.1', port: options.port ?? 0 });
   const stopJobs = startJobs(ctx, options.realTime ? jobs : []);
+  const jump = (ms: number) => manual.set(new Date(manual.now().getTime() + ms));
 
   return {
     ctx,
     app,
+    bidQueue,
     url,
     databaseUrl,
     ...fixtures(ctx, url),
-    /** Lets time pass with the server running. */
+    /** Moves the clock and does nothing else, as when no server is running. */
+    jump,
+    /** Lets time pass with the server running, so that lots which fall due are closed. */
     async advance(ms: number) {
-      manual.set(new Date(manual.now().getTime() + ms));
+      jump(ms);
+      await ctx.db
+        .update(heartbeat)
+        .set({ beatAt: clock.now() })
+        .where(isNotNull(heartbeat.beatAt));
+      await closeDueLots(ctx);
     },
     async close() {
       await stopJobs();

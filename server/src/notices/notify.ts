@@ -1,7 +1,8 @@
 import { alertGroupOf, type NoticeKind, type NoticeSubject } from '@fruit-auction/contract';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { jsonRows, queryRows } from '../db/database';
+import { jsonRows } from '../db/database';
+import { queryPrepared } from '../db/prepared';
 import { publish, type LiveEvent } from '../live/events';
 
 export interface NewNotice extends NoticeSubject {
@@ -30,7 +31,7 @@ async function store(tx: Context, notices: readonly NewNotice[], createdAt: stri
     lot_id: kind === 'outbid' ? subject.lotId : null,
     subject,
   }));
-  return queryRows<StoredNotice>(
+  return queryPrepared<StoredNotice>(
     tx.db,
     sql`
       insert into notices (user_id, kind, lot_id, subject, read, push_due, created_at)

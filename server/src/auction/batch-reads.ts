@@ -1,0 +1,133 @@
+import {
+  minimumBidPaise,
+  type BuyerStatus,
+  type CreditPosition,
+  type LotTerms,
+} from '@fruit-auction/contract';
+import { sql } from 'drizzle-orm';
+import { buyerLockQuery } from '../accounts/buyer-lock';
+import type { LotRow } from '../catalogue/lot-view';
+import type { Context } from '../context';
+import { epochMs, only, uuidArray } from '../db/database';
+import { queryPrepared } from '../db/prepared';
+import { outstandingPaiseOf } from '../ledger/balance';
+import type { BidRequest, BidRow } from './bid-request';
+import { holdsOf } from './credit';
+
+export type LockedLot = LotTerms &
+  Pick<
+    LotRow,
+    | 'id'
+    | 'lotNo'
+    | 'fruit'
+    | 'variety'
+    | 'seq'
+    | 'highBidId'
+    | 'leaderId'
+    | 'highBidderNo'
+    | 'bidCount'
+    | 'bidderCount'
+  >;
+
+/** `skip` leaves out lots that another transaction holds; `wait` queues behind it. */
+export type Locking = 'skip' | 'wait';
+
+export function lockBidLots(tx: Context, requests: readonly BidRequest[], locking: Locking) {
+  return queryPrepared<LockedLot>(
+    tx.db,
+    sql`
+      select id, lot_no as "lotNo", fruit, variety, crates, status, seq,
+        start_price_paise as "startPricePaise", min_increment_paise as "minIncrementPaise",
+        price_per_crate_paise as "pricePerCratePaise", ${epochMs(sql`ends_at`)} as "endsAtMs",
+        high_bid_id as "highBidId", leader_id as "leaderId", high_bidder_no as "highBidderNo",
+        bid_count as "bidCount", bidder_count as "bidderCount"
+      from lots
+      where id = any(${uuidArray(new Set(requests.map((request) => request.lotId)))})
+        and grade <> 'rejected'
+      order by id for no key update ${locking === 'skip' ? sql`skip locked` : sql``}`,
+  );
+}
+
+export interface BatchFacts {
+  beatAtMs: number | null;
+  statuses: Map<string, BuyerStatus>;
+  /** Only for buyers with a bid high enough to be accepted. */
+  credit: Map<string, CreditPosition>;
+  /** By `pairKey(buyer, lot)`. */
+  bidderNos: Map<string, number>;
+  /** By `pairKey(buyer, request)`. */
+  earlierBids: Map<string, BidRow>;
+}
+
+export const pairKey = (buyerId: string, otherId: string) => buyerId + otherId;
+
+type JsonBid = Omit<BidRow, 'placedAt' | 'endsAt'> & { placedAt: string; endsAt: string };
+
+interface FactsRow {
+  beatAtMs: number | null;
+  statuses: Record<string, BuyerStatus> | null;
+  credit: (CreditPosition & { id: string })[] | null;
+  bidderNos: Record<string, number> | null;
+  earlierBids: JsonBid[] | null;
+}
+
+function factsQuery(requests: readonly BidRequest[], contenders: readonly BidRequest[]) {
+  const keyed = requests.filter((request) => request.requestId);
+  const buyersOf = (some: readonly BidRequest[]) => some.map((request) => request.bidder.id);
+  return sql`select
+    (select ${epochMs(sql`beat_at`)} from heartbeat) as "beatAtMs",
+    (select json_object_agg(user_id, status) from buyer_profiles
+      where user_id = any(${uuidArray(buyersOf(requests))})) as statuses,
+    (select json_agg(position) from (
+      select user_id as id, credit_limit_paise as "creditLimitPaise",
+        ${outstandingPaiseOf(sql`user_id`)} as "outstandingPaise",
+        (select coalesce(sum("heldPaise"), 0) from ${holdsOf(sql`user_id`)} as hold) as "heldPaise"
+      from buyer_profiles where user_id = any(${uuidArray(buyersOf(contenders))})
+    ) as position) as credit,
+    (select json_object_agg(asked.buyer_id::text || asked.lot_id, bidder_no)
+      from unnest(${uuidArray(buyersOf(contenders))}, ${uuidArray(contenders.map((request) => request.lotId))})
+        as asked(buyer_id, lot_id),
+      lateral (select bidder_no from lot_bidders
+        where lot_id = asked.lot_id and buyer_id = asked.buyer_id limit 1) as known) as "bidderNos",
+    (select json_agg(earlier)
+      from unnest(${uuidArray(buyersOf(keyed))}, ${uuidArray(keyed.map((request) => request.requestId!))})
+        as asked(buyer_id, request_id),
+      lateral (
+        select id, lot_id as "lotId", buyer_id as "buyerId", seq, bidder_no as "bidderNo",
+          price_per_crate_paise as "pricePerCratePaise", placed_at as "placedAt",
+          ends_at as "endsAt", request_id as "requestId"
+        from bids where buyer_id = asked.buyer_id and request_id = asked.request_id limit 1
+      ) as earlier) as "earlierBids"`;
+}
+
+/**
+ * Locks the bidders, then reads everything else in one new statement. Read in the locking
+ * statement, or in two, a lot won or led meanwhile would be missed and a buyer let over their limit.
+ */
+export async function lockBiddersAndRead(
+  tx: Context,
+  requests: readonly BidRequest[],
+  lots: ReadonlyMap<string, LockedLot>,
+): Promise<BatchFacts> {
+  // Prices only rise, so a bid already too low will be refused before its credit is looked at.
+  const contenders = requests.filter(({ lotId, pricePerCratePaise }) => {
+    const lot = lots.get(lotId);
+    return lot?.status === 'live' && pricePerCratePaise >= minimumBidPaise(lot);
+  });
+  if (contenders.length > 0) {
+    await queryPrepared(tx.db, buyerLockQuery(contenders.map((request) => request.bidder.id)));
+  }
+  const row = only(await queryPrepared<FactsRow>(tx.db, factsQuery(requests, contenders)));
+  return {
+    beatAtMs: row.beatAtMs,
+    statuses: new Map(Object.entries(row.statuses ?? {})),
+    credit: new Map(row.credit?.map((position) => [position.id, position])),
+    bidderNos: new Map(Object.entries(row.bidderNos ?? {})),
+    earlierBids: new Map(
+      row.earlierBids?.map((bid) => [
+        pairKey(bid.buyerId, bid.requestId!),
+        { ...bid, placedAt: new Date(bid.placedAt), endsAt: new Date(bid.endsAt) },
+      ]),
+    ),
+  };
+}
