@@ -148,6 +148,12 @@ CREATE TABLE "sessions" (
 	"operator_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deployment" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"mode" text NOT NULL,
+	CONSTRAINT "deployment_single_row" CHECK (id)
+);
+--> statement-breakpoint
 CREATE TABLE "grade_guides" (
 	"fruit" text NOT NULL,
 	"language" text NOT NULL,

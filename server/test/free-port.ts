@@ -1,11 +1,4 @@
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { checkPort } from '../src/commands/listen';
 
 /** For programs that must know their port before they listen. */
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
+export const freePort = () => checkPort('127.0.0.1', 0);
