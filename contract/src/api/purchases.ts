@@ -103,20 +103,25 @@ export type Spend = z.output<typeof spend>;
 export const purchaseTotals = spend.extend({ duePaise: z.number() });
 export type PurchaseTotals = z.output<typeof purchaseTotals>;
 
+const priceComparison = z.object({
+  fruit: z.string(),
+  grade: z.enum(grades),
+  count: z.number(),
+  paisePerKg: z.number(),
+  /** Null where the market had too few sales to have a price. */
+  marketPaisePerKg: z.number().nullable(),
+});
+export type PriceComparison = z.output<typeof priceComparison>;
+
 export const purchaseInsights = z.object({
   /** Oldest first, `2027-01`, with the empty months between. */
   byMonth: z.array(spend.extend({ month: z.string() })),
   /** Largest first. */
   byFruit: z.array(spend.extend({ fruit: z.string() })),
-  againstMarket: z.array(
-    z.object({
-      fruit: z.string(),
-      grade: z.enum(grades),
-      count: z.number(),
-      paisePerKg: z.number(),
-      marketPaisePerKg: z.number().nullable(),
-    }),
-  ),
+  /** Prices move with the season, so both sides cover the 30 days up to the last purchase. */
+  againstMarket: z
+    .object({ from: z.string(), to: z.string(), items: z.array(priceComparison) })
+    .nullable(),
 });
 export type PurchaseInsights = z.output<typeof purchaseInsights>;
 
