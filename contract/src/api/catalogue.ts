@@ -54,6 +54,17 @@ export const catalogueOverview = z.object({
 });
 export type CatalogueOverview = z.output<typeof catalogueOverview>;
 
+/** What an operator needs to run the mandi's auctions. */
+export const floor = z.object({
+  /** Longest running first. */
+  liveLots: z.array(lot),
+  /** Each session's first draft that can start: open sessions first, then the soonest. */
+  nextLots: z.array(lot.extend({ sessionOpen: z.boolean() })),
+  /** The latest lots to come off the floor. */
+  results: z.array(lot),
+});
+export type Floor = z.output<typeof floor>;
+
 const browse = { method: 'GET', access: roles } as const;
 const manage = { access: ['operator'], params: idParams } as const;
 
@@ -71,6 +82,13 @@ export const catalogueRoutes = defineRoutes({
     summary: 'The fruits listed so far, and the varieties of one of them',
     query: catalogueFilter.pick({ fruit: true }),
     reply: z.object({ fruits: z.array(z.string()), varieties: z.array(z.string()) }),
+  },
+  floor: {
+    method: 'GET',
+    path: '/floor',
+    summary: "The live lots, next lots and latest results of the operator's mandi",
+    access: ['operator'],
+    reply: floor,
   },
   sessions: {
     ...browse,

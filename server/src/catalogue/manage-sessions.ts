@@ -1,7 +1,8 @@
 import type { Session, sessionChanges, sessionInput } from '@fruit-auction/contract';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import type { z } from 'zod';
 import { requireOperatorOf } from '../accounts/authority';
+import { withdrawLots } from '../auction/closing';
 import type { Actor, Context } from '../context';
 import { only } from '../db/database';
 import { lots, sessions } from '../db/schema/catalogue';
@@ -62,6 +63,23 @@ export async function editSession(
 export async function openSession(tx: Context, actor: Actor, id: string) {
   requireNotClosed(await lockOwnSession(tx, actor, id));
   await markSessionLive(tx, id);
+  return announce(tx, actor, id);
+}
+
+/** Live lots run to their end, so nobody loses a bid; the last of them closes the session. */
+export async function endSession(tx: Context, actor: Actor, id: string) {
+  await lockOwnSession(tx, actor, id);
+  const inSession = eq(lots.sessionId, id);
+  const drafts = await tx.db
+    .select()
+    .from(lots)
+    .where(and(inSession, eq(lots.status, 'draft'), ne(lots.grade, 'rejected')))
+    .orderBy(lots.id)
+    .for('no key update');
+  if (drafts.length > 0) await withdrawLots(tx, drafts);
+  if ((await tx.db.$count(lots, and(inSession, eq(lots.status, 'live')))) === 0) {
+    await tx.db.update(sessions).set({ status: 'closed' }).where(eq(sessions.id, id));
+  }
   return announce(tx, actor, id);
 }
 

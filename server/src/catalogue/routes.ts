@@ -3,8 +3,15 @@ import { inTransaction } from '../context';
 import { router } from '../http/router';
 import type { Subject } from '../subject';
 import { listSessionLots, readLotDetail, readOverview } from './browse';
-import { createLot, deleteLot, editLot } from './manage-lots';
-import { createSession, deleteSession, editSession, openSession } from './manage-sessions';
+import { readFloor } from './floor';
+import { createLot, deleteLot, editLot, relistLot } from './manage-lots';
+import {
+  createSession,
+  deleteSession,
+  editSession,
+  endSession,
+  openSession,
+} from './manage-sessions';
 import { listSessions, readSession } from './session-view';
 import { listFruits, listVarieties } from './spellings';
 
@@ -17,6 +24,7 @@ export const catalogueSubject: Subject = {
       fruits: await listFruits(ctx),
       varieties: fruit === undefined ? [] : await listVarieties(ctx, fruit),
     }));
+    serve(routes.floor, ({ actor }) => readFloor(ctx, actor));
     serve(routes.sessions, ({ actor, query }) => listSessions(ctx, actor, query));
     serve(routes.session, ({ actor, params }) => readSession(ctx, actor, params.id));
     serve(routes.sessionLots, ({ actor, params, query }) =>
@@ -33,6 +41,9 @@ export const catalogueSubject: Subject = {
     serve(routes.openSession, ({ actor, params }) =>
       inTransaction(ctx, (tx) => openSession(tx, actor, params.id)),
     );
+    serve(routes.endSession, ({ actor, params }) =>
+      inTransaction(ctx, (tx) => endSession(tx, actor, params.id)),
+    );
     serve(routes.deleteSession, ({ actor, params }) =>
       inTransaction(ctx, (tx) => deleteSession(tx, actor, params.id)),
     );
@@ -43,8 +54,9 @@ export const catalogueSubject: Subject = {
     serve(routes.editLot, ({ actor, params, body }) =>
       inTransaction(ctx, (tx) => editLot(tx, actor, params.id, body)),
     );
-    serve(routes.deleteLot, ({ actor, params }) =>
-      inTransaction(ctx, (tx) => deleteLot(tx, actor, params.id)),
+    serve(routes.deleteLot, ({ actor, params }) => deleteLot(ctx, actor, params.id));
+    serve(routes.relistLot, ({ actor, params, body, once }) =>
+      once((tx) => relistLot(tx, actor, params.id, body.sessionId)),
     );
   },
 };

@@ -58,6 +58,7 @@ test("buyers, admins and another mandi's operators cannot manage a session", asy
       ['POST', '/sessions', { mandiId, fruit: 'Apple', startsAt: '2027-01-07T00:30:00Z' }],
       ['PATCH', `/sessions/${id}`, { fruit: 'Pear' }],
       ['POST', `/sessions/${id}/open`, {}],
+      ['POST', `/sessions/${id}/end`, {}],
       ['DELETE', `/sessions/${id}`],
     ]) {
       expect((await person.send(method, path, body)).status, `${method} ${path}`).toBe(403);

@@ -108,6 +108,9 @@ export const lots = pgTable(
         table.varietyKey,
       )
       .where(sql`status = 'sold'`),
+    index('lots_results_by_mandi')
+      .on(table.mandiId, table.closedAt)
+      .where(sql`closed_at is not null and started_at is not null`),
     index('lots_relisted')
       .on(table.relistedAsId)
       .where(sql`relisted_as_id is not null`),
