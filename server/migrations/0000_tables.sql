@@ -374,6 +374,7 @@ CREATE INDEX "lots_live_by_leader" ON "lots" USING btree ("leader_id") WHERE sta
 CREATE INDEX "lots_by_variety" ON "lots" USING btree ("fruit","variety_key") WHERE status <> 'live';--> statement-breakpoint
 CREATE INDEX "lots_drafts_by_fruit" ON "lots" USING btree ("fruit","grade","size") WHERE status = 'draft';--> statement-breakpoint
 CREATE INDEX "lots_sold_prices" ON "lots" USING btree ("fruit","grade","closed_at","size","mandi_id","price_per_crate_paise","crates","net_weight_kg","variety_key") WHERE status = 'sold';--> statement-breakpoint
+CREATE INDEX "lots_results_by_mandi" ON "lots" USING btree ("mandi_id","closed_at") WHERE closed_at is not null and started_at is not null;--> statement-breakpoint
 CREATE INDEX "lots_relisted" ON "lots" USING btree ("relisted_as_id") WHERE relisted_as_id is not null;--> statement-breakpoint
 CREATE INDEX "sessions_starts_at_id_index" ON "sessions" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_status_starts_at_id_index" ON "sessions" USING btree ("status","starts_at","id");--> statement-breakpoint
