@@ -29,6 +29,7 @@ export function downloads() {
     return reply
       .type(contentTypes[format])
       .header('content-disposition', `attachment; filename="${name}.${format}"`)
+      .header('access-control-expose-headers', 'content-disposition')
       .send(Readable.from(chunks, { objectMode: false }));
   };
 }

@@ -1,39 +1,35 @@
-import { createRequire } from 'node:module';
-
-const packaged = createRequire(import.meta.url);
-const fontFile = (folder: string, family: string, weight: string) =>
-  packaged.resolve(`@expo-google-fonts/${folder}/${weight}/${family}_${weight}.ttf`);
-
-const devanagari = (weight: string) =>
-  fontFile('noto-sans-devanagari', 'NotoSansDevanagari', weight);
-const jakarta = (weight: string) => fontFile('plus-jakarta-sans', 'PlusJakartaSans', weight);
-
-const faces = {
-  body: { latin: jakarta('400Regular'), devanagari: devanagari('400Regular') },
-  strong: { latin: jakarta('700Bold'), devanagari: devanagari('700Bold') },
-  heading: {
-    latin: fontFile('space-grotesk', 'SpaceGrotesk', '700Bold'),
-    devanagari: devanagari('700Bold'),
-  },
-};
+import type { Font } from 'fontkit';
+import { fontRuns, type Face } from './fonts';
 
 export interface TextStyle {
-  face: keyof typeof faces;
+  face: Face;
   size: number;
   colour: string;
 }
 
-/** The capture makes `split` put each Devanagari run, with its joiners, at an odd index. */
-const DEVANAGARI_RUN =
-  /(\p{Script_Extensions=Devanagari}[\p{Script_Extensions=Devanagari}\p{Join_Control}]*)/u;
+/** Wider than the Latin font's own space, which all but vanishes in small print. */
+const SPACE_EM = 0.26;
+const REMEMBERED_WORDS = 2000;
+
 const graphemes = new Intl.Segmenter('hi');
 
-/** Sets text that mixes Latin and Devanagari. PDFKit wraps in one font, and has no fallback. */
+/**
+ * Long figures are tabular. Naming a feature also keeps them out of PDFKit's cache of words, which
+ * would otherwise grow with every amount and bill number of a statement.
+ */
+function featuresOf(word: string): PDFKit.Mixins.OpenTypeFeatures[] | undefined {
+  return /\d[\d,.]{3}/.test(word) ? ['tnum'] : undefined;
+}
+
+/** Measures, wraps and draws text that may mix scripts. */
 export class Typesetter {
+  /** Recent words' widths at size 1: wrapping and aligning measure each several times. */
+  private readonly widths = new Map<string, number>();
+
   constructor(private readonly pdf: PDFKit.PDFDocument) {}
 
   widthOf(line: string, style: TextStyle): number {
-    return this.runs(line, style).reduce((width, run) => width + run.width, 0);
+    return this.place(line, style).width;
   }
 
   /** Breaks between words, and inside a word only if it is wider than a line. */
@@ -56,19 +52,41 @@ export class Typesetter {
   }
 
   draw(line: string, style: TextStyle, x: number, baseline: number): void {
-    let left = x;
-    for (const run of this.runs(line, style)) {
-      this.pdf.font(run.font, style.size).fillColor(style.colour);
-      this.pdf.text(run.text, left, baseline, { lineBreak: false, baseline: 'alphabetic' });
-      left += run.width;
+    this.pdf.fillColor(style.colour);
+    for (const { text, font, offset } of this.place(line, style).runs) {
+      this.use(font, style.size).text(text, x + offset, baseline, {
+        lineBreak: false,
+        baseline: 'alphabetic',
+        features: featuresOf(text),
+      });
     }
   }
 
-  private runs(line: string, { face, size }: TextStyle) {
-    return line.split(DEVANAGARI_RUN).flatMap((text, index) => {
-      if (text === '') return [];
-      const font = faces[face][index % 2 === 1 ? 'devanagari' : 'latin'];
-      return { text, font, width: this.pdf.font(font, size).widthOfString(text) };
-    });
+  private use(font: Font, size: number) {
+    // PDFKit takes an open font, although its types do not say so.
+    return this.pdf.font(font as unknown as Buffer, size);
+  }
+
+  private measure(text: string, font: Font, face: Face): number {
+    if (this.widths.size >= REMEMBERED_WORDS) this.widths.clear();
+    const key = `${face} ${text}`;
+    const width =
+      this.widths.get(key) ?? this.use(font, 1).widthOfString(text, { features: featuresOf(text) });
+    this.widths.set(key, width);
+    return width;
+  }
+
+  private place(line: string, style: TextStyle) {
+    const space = SPACE_EM * style.size;
+    const runs: { text: string; font: Font; offset: number }[] = [];
+    let offset = -space;
+    for (const word of line.split(' ')) {
+      offset += space;
+      for (const { text, font } of fontRuns(word, style.face)) {
+        runs.push({ text, font, offset });
+        offset += this.measure(text, font, style.face) * style.size;
+      }
+    }
+    return { runs, width: offset };
   }
 }
