@@ -11,7 +11,7 @@ import {
 import { z } from 'zod';
 import { accountsSubject } from './accounts/routes';
 import { adminSubject } from './admin/routes';
-import { BidQueue } from './auction/bid-queue';
+import { BidQueue, type BidTaker } from './auction/bid-queue';
 import { auctionSubject } from './auction/routes';
 import { catalogueSubject } from './catalogue/routes';
 import type { Context } from './context';
@@ -47,7 +47,11 @@ const securityHeaders = {
 } as const;
 
 /** Builds the server without listening. Pass `jobs` to `startJobs`. */
-export async function buildApp(ctx: Context, database: Pick<Database, 'listen'>) {
+export async function buildApp(
+  ctx: Context,
+  database: Pick<Database, 'listen'>,
+  bidQueue: BidTaker = new BidQueue(ctx),
+) {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     bodyLimit: limits.bodyBytes,
@@ -69,7 +73,6 @@ export async function buildApp(ctx: Context, database: Pick<Database, 'listen'>)
   });
   await serveWebApp(app, ctx.config.webDir);
 
-  const bidQueue = new BidQueue(ctx);
   const subjects = [
     systemSubject,
     accountsSubject,
