@@ -3,10 +3,13 @@ import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack
 import type { AxiosRequestConfig } from 'axios';
 import { keptOffline } from '@/lib/offlineCache';
 import { queryClient } from '@/lib/queryClient';
+import { pause } from '@/utils/pause';
 import { call, type InputArgs, type Reply } from './client';
 
 /** A topic that the server can mark stale, or `lot`, which its own frames keep fresh. */
 export type Topic = RefreshTopic | 'lot';
+
+const REFETCH_GAP_MS = 100;
 
 interface CacheOptions {
   /** Keeps a copy on the phone, to show while offline. */
@@ -49,10 +52,24 @@ export function itemsOf<Item>(data: InfiniteData<Page<Item>, unknown> | undefine
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
-export function markStale(...topics: Topic[]): void {
-  for (const topic of topics) {
-    const filter = { queryKey: [topic] };
-    // A first load under way may have read the old state, and invalidating alone would reuse it.
-    void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+const refetching = new Set<Topic>();
+const staleAgain = new Set<Topic>();
+
+async function refetchTopic(topic: Topic): Promise<void> {
+  staleAgain.add(topic);
+  if (refetching.has(topic)) return;
+  refetching.add(topic);
+  const filter = { queryKey: [topic] };
+  while (staleAgain.delete(topic)) {
+    // A load under way may have read the old state. It is left to finish and then repeated:
+    // cancelling it would starve a slow link for as long as changes keep coming.
+    if (queryClient.isFetching(filter)) staleAgain.add(topic);
+    await queryClient.invalidateQueries(filter, { cancelRefetch: false });
+    if (staleAgain.has(topic)) await pause(REFETCH_GAP_MS);
   }
+  refetching.delete(topic);
+}
+
+export function markStale(...topics: Topic[]): void {
+  for (const topic of topics) void refetchTopic(topic);
 }
