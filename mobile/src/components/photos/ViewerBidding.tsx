@@ -1,0 +1,5 @@
+import type { Lot } from '@fruit-auction/contract';
+
+export function ViewerBidding(_props: { lot: Lot }) {
+  return null;
+}
