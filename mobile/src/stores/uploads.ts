@@ -6,7 +6,6 @@ import { queueStorage } from '@/lib/photos/localPhotos';
 /** Where a new photo belongs. */
 export interface PhotoTarget {
   userId: string;
-  sessionId: string;
   /** Null until the lot is saved. Only then is the photo sent. */
   lot: { id: string; lotNo: number } | null;
   label: PhotoLabel | null;
