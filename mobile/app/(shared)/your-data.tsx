@@ -1,0 +1,1 @@
+export { DataNoticeScreen as default } from '@/components/settings/DataNoticeScreen';

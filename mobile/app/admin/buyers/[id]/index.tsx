@@ -1,0 +1,1 @@
+export { BuyerScreen as default } from '@/components/admin/BuyerScreen';

@@ -1,0 +1,1 @@
+export { MandisScreen as default } from '@/components/admin/MandisScreen';

@@ -1,0 +1,1 @@
+export { MarketDetailsScreen as default } from '@/components/admin/MarketDetailsScreen';

@@ -1,0 +1,21 @@
+import { accountRoutes } from '@fruit-auction/contract';
+import { useEffect } from 'react';
+import { call } from '@/api/client';
+import { useOnline } from '@/stores/network';
+import { usePreferences } from '@/stores/preferences';
+import { currentSession, updateUser } from '@/stores/session';
+
+/**
+ * Tells the server this phone's language, for pushed alerts. It does not react to the account's
+ * language, or two phones set differently would overwrite each other for ever.
+ */
+export function useLanguageSync(): void {
+  const language = usePreferences((preferences) => preferences.language);
+  const online = useOnline();
+  useEffect(() => {
+    const user = currentSession()?.user;
+    if (!online || !user || user.language === language) return;
+    updateUser({ ...user, language });
+    call(accountRoutes.saveSettings, { body: { language } }).catch(() => updateUser(user));
+  }, [language, online]);
+}

@@ -1,0 +1,4 @@
+/** In a browser, alerts stay in the page. */
+export function notificationService(): undefined {
+  return undefined;
+}

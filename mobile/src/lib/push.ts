@@ -1,0 +1,33 @@
+import { accountRoutes } from '@fruit-auction/contract';
+import i18next from 'i18next';
+import { create } from 'zustand';
+import { call } from '@/api/client';
+import { notificationService } from './notifications';
+
+/** `off`: not configured. `askable` and `blocked`: the phone's permission is missing. */
+type PushState = 'off' | 'on' | 'askable' | 'blocked';
+
+export const usePushState = create<PushState>(() => 'off');
+
+async function register(prompt: 'ask' | 'askOnce'): Promise<PushState> {
+  const service = notificationService();
+  if (!service) return 'off';
+  const { api, projectId } = service;
+  // Android 13 shows no permission prompt until the app has a channel.
+  await api.setNotificationChannelAsync('alerts', {
+    name: i18next.t('alerts.title', { ns: 'settings' }),
+    importance: api.AndroidImportance.HIGH,
+  });
+  let permission = await api.getPermissionsAsync();
+  const mayPrompt = prompt === 'ask' || permission.status === 'undetermined';
+  if (!permission.granted && mayPrompt) permission = await api.requestPermissionsAsync();
+  if (!permission.granted) return permission.canAskAgain ? 'askable' : 'blocked';
+  const { data: token } = await api.getExpoPushTokenAsync({ projectId });
+  const { enabled } = await call(accountRoutes.registerPush, { body: { token } });
+  return enabled ? 'on' : 'off';
+}
+
+/** Never fails: without push, alerts still arrive inside the app. */
+export async function connectPush(prompt: 'ask' | 'askOnce'): Promise<void> {
+  usePushState.setState(await register(prompt).catch(() => 'off' as const), true);
+}
