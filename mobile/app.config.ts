@@ -1,5 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
 
+const { env } = process;
+const INK = '#18181B';
+const appId = env.APP_ID || 'in.fruitauction.app';
+
+// Each of these plugins needs an account to build with, so it is added only once one is named.
+const pushPlugins: ExpoConfig['plugins'] = env.PUSH_PROJECT_ID
+  ? [['expo-notifications', { icon: './assets/notification-icon.png', color: INK }]]
+  : [];
+const crashPlugins = env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [];
+
 const config: ExpoConfig = {
   name: 'Fruit Auction',
   slug: 'fruit-auction',
@@ -7,17 +17,48 @@ const config: ExpoConfig = {
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'in.fruitauction.app', supportsTablet: true },
-  android: { package: 'in.fruitauction.app' },
-  web: { bundler: 'metro', output: 'single' },
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: appId, supportsTablet: true },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: INK,
+    },
+    // The offline cache holds a buyer's ledger, which must not outlive sign-out in a backup.
+    allowBackup: false,
+    googleServicesFile: env.GOOGLE_SERVICES_FILE,
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  locales: { hi: './assets/permissions.hi.json' },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-localization',
-    'expo-secure-store',
+    ['expo-localization', { supportedLocales: ['en', 'hi'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#000000' },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Operators use the camera to photograph lots for auction.',
+        photosPermission: 'Operators choose photos of lots from the library.',
+        microphonePermission: false,
+      },
+    ],
+    ...pushPlugins,
+    ...crashPlugins,
   ],
-  extra: { serverUrl: process.env.EXPO_PUBLIC_API_URL },
+  extra: { serverUrl: env.EXPO_PUBLIC_API_URL, pushProjectId: env.PUSH_PROJECT_ID },
 };
 
 export default config;

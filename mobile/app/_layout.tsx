@@ -1,14 +1,19 @@
 import '../global.css';
-import { SplashScreen } from 'expo-router';
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppStack } from '@/components/navigation/AppStack';
 import { AppProviders } from '@/components/providers/AppProviders';
 import { SignedInServices } from '@/components/providers/SignedInServices';
+import { CrashScreen } from '@/components/shared/CrashScreen';
 import { useAppFonts } from '@/hooks/useAppFonts';
+import { reportCrash } from '@/lib/crashReports';
 import { startApp } from '@/lib/startApp';
 import { useSession } from '@/stores/session';
 
-export { CrashScreen as ErrorBoundary } from '@/components/shared/CrashScreen';
+export function ErrorBoundary(props: ErrorBoundaryProps) {
+  useEffect(() => reportCrash(props.error), [props.error]);
+  return <CrashScreen {...props} />;
+}
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,29 +1,21 @@
-import { accountRoutes, alertGroups, type AlertGroup } from '@fruit-auction/contract';
+import { alertGroups, type AlertGroup } from '@fruit-auction/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
-import { useAction } from '@/hooks/useAction';
+import { useSaveMutedAlerts } from '@/hooks/useSaveMutedAlerts';
 import { useOnline } from '@/stores/network';
-import { toast } from '@/stores/overlays';
-import { updateUser, useUser } from '@/stores/session';
-import { describeError } from '@/utils/describeError';
+import { useUser } from '@/stores/session';
 
 export function AlertToggles() {
   const { t } = useTranslation('settings');
   const online = useOnline();
   const { mutedAlerts } = useUser();
-  const save = useAction(accountRoutes.saveSettings, {
-    stale: ['account'],
-    onSuccess: updateUser,
-    onError: (error) => toast({ title: describeError(error), tone: 'danger' }),
-    // Quick taps must reach the server in order, since each sends the whole list.
-    scope: { id: 'alerts' },
-  });
-  const muted = (save.isPending && save.variables.body.mutedAlerts) || mutedAlerts;
+  const save = useSaveMutedAlerts();
+  const muted = save.isPending ? save.variables : mutedAlerts;
   const setAlert = (group: AlertGroup, on: boolean) => {
     const others = muted.filter((other) => other !== group);
-    save.mutate({ body: { mutedAlerts: on ? others : [...others, group] } });
+    save.mutate(on ? others : [...others, group]);
   };
   return (
     <View>
