@@ -18,6 +18,8 @@ export const session = z.object({
   status: z.enum(sessionStatuses),
   operatorId: z.string(),
   lotCount: z.number(),
+  /** The number that a lot added now would get. */
+  nextLotNo: z.number(),
   /** A rejected lot counts under `rejected` alone. */
   lotCounts: z.record(z.enum([...lotStatuses, 'rejected']), z.number()),
   /** On offer or sold: rejected and withdrawn lots are left out. */

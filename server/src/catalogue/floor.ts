@@ -1,4 +1,4 @@
-import { limits, type Floor } from '@fruit-auction/contract';
+import { limits, type Floor, type Lot } from '@fruit-auction/contract';
 import { and, asc, desc, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../context';
 import { queryRows, uuidArray } from '../db/database';
@@ -27,7 +27,7 @@ async function readNextLots(ctx: Context, actor: Actor): Promise<Floor['nextLots
 
 export async function readFloor(ctx: Context, actor: Actor): Promise<Floor> {
   const here = sql`${lots.mandiId} = ${actor.mandiId}`;
-  // In the order of a lot's life, so one that moves on meanwhile is read twice and never missed.
+  // In the order of a lot's life, so one that moves on meanwhile is never missed.
   const nextLots = await readNextLots(ctx, actor);
   const liveLots = await selectLots(ctx, actor, {
     where: and(here, sql`${lots.status} = 'live'`),
@@ -39,5 +39,10 @@ export async function readFloor(ctx: Context, actor: Actor): Promise<Floor> {
     orderBy: [desc(lots.closedAt)],
     limit: MOST_RESULTS,
   });
-  return { nextLots, liveLots, results };
+  const notIn = (later: Lot[]) => (lot: Lot) => !later.some(({ id }) => id === lot.id);
+  return {
+    nextLots: nextLots.filter(notIn([...liveLots, ...results])),
+    liveLots: liveLots.filter(notIn(results)),
+    results,
+  };
 }

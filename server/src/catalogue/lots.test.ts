@@ -54,6 +54,7 @@ test('lots added at the same moment get different numbers, which a deletion does
   const added = await Promise.all([1, 2, 3, 4].map(() => addLot(session)));
   await operator.delete(`/lots/${added.find(({ lotNo }) => lotNo === 2).id}`);
   expect(await lotNumbers(operator, session.id)).toEqual([1, 3, 4]);
+  expect((await operator.get(`/sessions/${session.id}`)).nextLotNo).toBe(5);
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import { lotInput, type LotInput } from '@fruit-auction/contract';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { requireOperatorOf } from '../accounts/authority';
 import { inTransaction, type Actor, type Context } from '../context';
 import { only } from '../db/database';
@@ -11,6 +11,7 @@ import { releasePhotoFiles } from '../photos/storage';
 import { lockOwnLot, lockOwnSession } from './locks';
 import { readLot } from './lot-view';
 import { closeFinishedSessions, requireNotClosed } from './session-status';
+import { nextLotNo } from './session-view';
 import { spellVariety } from './spellings';
 
 /** Locks a lot that its operator may still change. */
@@ -33,7 +34,7 @@ export async function createLot(tx: Context, actor: Actor, sessionId: string, in
       sessionId,
       mandiId: session.mandiId,
       fruit: session.fruit,
-      lotNo: sql`(select coalesce(max(lot_no), 0) + 1 from lots where session_id = ${sessionId})`,
+      lotNo: nextLotNo(sessionId),
     })
     .returning({ id: lots.id });
   await publish(tx, catalogueChanged);

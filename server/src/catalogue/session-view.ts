@@ -20,6 +20,10 @@ export function matchingFilter(
   );
 }
 
+export function nextLotNo(sessionId: string | typeof sessions.id): SQL<number> {
+  return sql`(select coalesce(max(lot_no), 0) + 1 from lots where session_id = ${sessionId})`;
+}
+
 /** One row for each session and lot status, with rejected lots as a status of their own. */
 function tallyLots(ctx: Context, actor: Actor, sessionIds: string[]) {
   const kind = sql<keyof Session['lotCounts']>`case when grade = 'rejected' then 'rejected'
@@ -46,6 +50,7 @@ async function selectSessions(
     .select({
       session: sessions,
       mandi: { id: mandis.id, name: mandis.name, city: mandis.city },
+      nextLotNo: nextLotNo(sessions.id),
       coverLotId: sql<string | null>`(select id from lots
         where session_id = ${sessions.id} and grade <> 'rejected'
           and (select true from lot_images where lot_id = lots.id limit 1)
@@ -67,7 +72,7 @@ async function selectSessions(
     ctx,
     rows.flatMap(({ coverLotId }) => coverLotId ?? []),
   );
-  return rows.map(({ session, mandi, coverLotId }) => {
+  return rows.map(({ session, coverLotId, ...facts }) => {
     const lotCounts = { draft: 0, live: 0, sold: 0, unsold: 0, withdrawn: 0, rejected: 0 };
     const totals = { lotCount: 0, crates: 0, soldPaise: 0 };
     for (const { sessionId, kind, count, crates, valuePaise } of tallies) {
@@ -79,7 +84,7 @@ async function selectSessions(
     }
     const cover = images.get(coverLotId ?? '')?.[0] ?? null;
     const startsAt = session.startsAt.toISOString();
-    return { ...session, ...totals, startsAt, mandi, lotCounts, cover };
+    return { ...session, ...facts, ...totals, startsAt, lotCounts, cover };
   });
 }
 

@@ -1,3 +1,72 @@
 export default {
+  status: { live: 'Live', scheduled: 'Upcoming', closed: 'Closed' },
+  stage: { all: 'All', open: 'To come', finished: 'Finished' },
+  price: { start: 'start price', current: 'current bid', sold: 'sold at' },
+  lot: { draft: 'Draft', rejected: 'Rejected', needsPhoto: 'No photo' },
+  session: {
+    title: 'Session',
+    lots_one: '{{count}} lot',
+    lots_other: '{{count}} lots',
+    toCome: '{{count}} to come',
+    sold: '{{count}} sold',
+  },
+  credit: {
+    available: 'Available credit',
+    limit: 'Limit {{amount}}',
+    held: '{{amount}} held by your bids',
+  },
+  readOnly: {
+    pending: {
+      title: 'Your account is awaiting approval',
+      message:
+        'Look at any lot meanwhile. You can bid as soon as the market sets your credit limit.',
+    },
+    suspended: {
+      title: 'Your account is suspended',
+      message: 'You can look at lots and pay what is due. Contact the market to bid again.',
+    },
+  },
+  alerts: {
+    outbid: 'Outbid',
+    leading: 'Leading',
+    watching: 'Watching',
+    due: 'Due {{amount}}',
+    nothingDue: 'Nothing due',
+  },
+  spotlight: {
+    live: 'Live now',
+    draft: 'Up next',
+    open: 'Open now',
+    waiting: 'Awaiting next lot',
+    bid: 'Bid now',
+    viewLot: 'View lot',
+    viewLots: 'See the lots',
+  },
+  filter: {
+    mandi: 'Mandi',
+    myMandis: 'My mandis',
+    allMandis: 'All mandis',
+    fruit: 'Fruit',
+    allFruits: 'All fruits',
+  },
+  empty: {
+    scheduled: 'No auctions scheduled at your mandis',
+    live: 'No auction is live right now',
+    closed: 'No auction has closed yet',
+    see: {
+      live: 'See live auctions',
+      scheduled: 'See upcoming auctions',
+      closed: 'See closed auctions',
+    },
+    onlyFruit: 'You are looking at {{fruit}} only.',
+    showAllFruits: 'Show all fruits',
+    tryOtherMandis: 'You can bid at any other mandi too.',
+    showAllMandis: 'Show all mandis',
+    checkLater: 'New auctions appear here as soon as they are scheduled.',
+    noLots: 'No lots to show yet',
+    lotsComing: 'Lots appear here as the mandi grades and photographs them.',
+    noMatchingLots: 'No lots match these filters',
+    showAllLots: 'Show all lots',
+  },
   errors: {},
 };

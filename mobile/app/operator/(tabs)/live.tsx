@@ -1,0 +1,1 @@
+export { LiveControlScreen as default } from '@/components/operator/LiveControlScreen';

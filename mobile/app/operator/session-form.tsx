@@ -1,0 +1,1 @@
+export { SessionFormScreen as default } from '@/components/operator/SessionFormScreen';

@@ -1,0 +1,76 @@
+import type { Lot } from '@fruit-auction/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Countdown } from '@/components/bidding/Countdown';
+import { LivePrice } from '@/components/bidding/LivePrice';
+import { StandingBadge } from '@/components/bidding/StandingBadge';
+import { LotPhoto } from '@/components/photos/LotPhoto';
+import { Text } from '@/components/ui/Text';
+import { useLiveLot } from '@/hooks/useLiveLot';
+import { LotStatusBadge } from './LotStatusBadge';
+import { crateCount, dotted, gradeAndSize, lotName, priceCaption, pricePerKg } from './lotText';
+
+interface LotRowProps {
+  lot: Lot;
+  /** Adds the fruit and the mandi, for lists that span sessions. */
+  showOrigin?: boolean;
+  /** Opens the lot unless given. */
+  onPress?: () => void;
+  /** Beside the status. */
+  badge?: ReactNode;
+  /** A 44 px button for the top right corner. */
+  trailing?: ReactNode;
+  /** Under the row, between its gutters and outside its press. */
+  footer?: ReactNode;
+}
+
+export function LotRow(props: LotRowProps) {
+  const { showOrigin, onPress, trailing, footer } = props;
+  // Redraws the row when the language changes.
+  useTranslation();
+  const lot = useLiveLot(props.lot);
+  return (
+    <View className="border-b border-border" testID="lot-row">
+      <Pressable
+        role="button"
+        onPress={() => (onPress ? onPress() : router.push(`/lots/${lot.id}`))}
+        className="flex-row gap-3 px-gutter py-4 active:bg-muted"
+      >
+        <LotPhoto image={lot.images[0]} size={72} />
+        <View className="flex-1 gap-2">
+          <View className={trailing ? 'pr-8' : undefined}>
+            <Text variant="subheading" numberOfLines={2}>
+              {lotName(lot)}
+            </Text>
+            {showOrigin && (
+              <Text variant="caption" tone="muted" numberOfLines={1}>
+                {dotted(lot.fruit, lot.mandi.name)}
+              </Text>
+            )}
+            <Text variant="caption" tone="muted">
+              {dotted(gradeAndSize(lot), crateCount(lot))}
+            </Text>
+          </View>
+          <View className="flex-row items-center justify-between gap-2">
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              <LotStatusBadge lot={lot} />
+              {lot.status === 'live' && <Countdown lot={lot} variant="figureSmall" />}
+              <StandingBadge lot={lot} />
+              {props.badge}
+            </View>
+            <View className="items-end">
+              <LivePrice lot={lot} variant="figure" widthShare={0.36} />
+              <Text variant="caption" tone="muted">
+                {lot.status === 'sold' ? pricePerKg(lot) : priceCaption(lot)}
+              </Text>
+            </View>
+          </View>
+        </View>
+      </Pressable>
+      {trailing ? <View className="absolute right-3 top-1">{trailing}</View> : null}
+      {footer ? <View className="px-gutter pb-4">{footer}</View> : null}
+    </View>
+  );
+}

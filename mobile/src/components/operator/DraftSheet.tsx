@@ -1,0 +1,47 @@
+import type { Lot, Session } from '@fruit-auction/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { lotName } from '@/components/catalogue/lotText';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { lotEditorHref } from './links';
+import { toLiveControl } from './SessionActions';
+import { StartLotButton } from './StartLotButton';
+import { WithdrawLotButton } from './WithdrawLotButton';
+
+interface DraftSheetProps {
+  lot: Lot;
+  session: Session;
+  onClose: () => void;
+}
+
+export function DraftSheet({ lot, session, onClose }: DraftSheetProps) {
+  const { t } = useTranslation('operator');
+  const closeThen = (leave: () => void) => () => {
+    onClose();
+    leave();
+  };
+  return (
+    <Sheet visible title={lotName(lot)} onClose={onClose}>
+      <View className="gap-2">
+        <StartLotButton
+          lot={lot}
+          sessionOpen={session.status === 'live'}
+          onStarted={closeThen(() => toLiveControl(session.id))}
+        />
+        <Button
+          label={t('session.editLot')}
+          variant="secondary"
+          onPress={closeThen(() => router.push(lotEditorHref(session.id, lot.id)))}
+        />
+        <Button
+          label={t('session.previewLot')}
+          variant="secondary"
+          onPress={closeThen(() => router.push(`/lots/${lot.id}`))}
+        />
+        <WithdrawLotButton lot={lot} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import type { Lot } from '@fruit-auction/contract';
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { floorQuery } from '@/api/endpoints/catalogue';
+import { ReconnectingBar } from '@/components/bidding/ReconnectingBar';
+import { LotRow } from '@/components/catalogue/LotRow';
+import { dotted } from '@/components/catalogue/lotText';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { QueryView } from '@/components/shared/QueryView';
+import { Screen } from '@/components/shared/Screen';
+import { Chip, ChipStrip } from '@/components/ui/Chip';
+import { Section } from '@/components/ui/Section';
+import { formatWhen } from '@/utils/dates';
+import { SESSIONS_TAB } from './links';
+import { LiveLotPanel } from './LiveLotPanel';
+import { LotOutcome } from './LotOutcome';
+import { NextLotBar } from './NextLotBar';
+import { RelistSheet } from './RelistSheet';
+import { useOwnMandi } from './useOwnMandi';
+
+export function LiveControlScreen() {
+  const { t } = useTranslation('operator');
+  const floor = useQuery(floorQuery);
+  const { sessionId } = useLocalSearchParams<{ sessionId?: string }>();
+  const [relisting, setRelisting] = useState<Lot>();
+
+  const nextLots = floor.data?.nextLots ?? [];
+  const next = nextLots.find((lot) => lot.sessionId === sessionId) ?? nextLots[0];
+  const toSessions = { label: t('live.toSessions'), onPress: () => router.navigate(SESSIONS_TAB) };
+
+  return (
+    <Screen
+      layout="bleed"
+      eyebrow={useOwnMandi().name}
+      title={t('live.title')}
+      onRefresh={floor.refetch}
+      footer={next && <NextLotBar lot={next} />}
+    >
+      <ReconnectingBar unlessOffline />
+      <QueryView query={floor}>
+        {({ liveLots, results }) => (
+          <View className="gap-6">
+            {nextLots.length > 1 && (
+              <Section title={t('live.nextFrom')} bleed>
+                <ChipStrip>
+                  {nextLots.map((lot) => (
+                    <Chip
+                      key={lot.sessionId}
+                      exclusive
+                      label={dotted(lot.fruit, formatWhen(lot.startsAt))}
+                      selected={lot === next}
+                      onPress={() => router.setParams({ sessionId: lot.sessionId })}
+                    />
+                  ))}
+                </ChipStrip>
+              </Section>
+            )}
+            {liveLots.length === 0 ? (
+              <EmptyState
+                icon="radio"
+                title={t('live.nothing')}
+                message={t(next ? 'live.startBelow' : 'live.nothingReady')}
+                action={next ? undefined : toSessions}
+              />
+            ) : (
+              <Section title={t('live.lots', { count: liveLots.length })} className="px-gutter">
+                {liveLots.map((lot) => (
+                  <LiveLotPanel key={lot.id} lot={lot} />
+                ))}
+              </Section>
+            )}
+            {results.length > 0 && (
+              <Section title={t('live.results')} bleed>
+                {results.map((lot) => (
+                  <LotRow
+                    key={lot.id}
+                    lot={lot}
+                    footer={<LotOutcome lot={lot} onRelist={setRelisting} />}
+                  />
+                ))}
+              </Section>
+            )}
+          </View>
+        )}
+      </QueryView>
+      {relisting && <RelistSheet lot={relisting} onClose={() => setRelisting(undefined)} />}
+    </Screen>
+  );
+}

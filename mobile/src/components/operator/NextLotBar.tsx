@@ -1,0 +1,24 @@
+import type { Floor } from '@fruit-auction/contract';
+import { View } from 'react-native';
+import { crateCount, dotted, gradeAndSize } from '@/components/catalogue/lotText';
+import { UploadBadge } from '@/components/photos/UploadBadge';
+import { Text } from '@/components/ui/Text';
+import { useDebounced } from '@/hooks/useDebounced';
+import { StartLotButton } from './StartLotButton';
+
+const DOUBLE_TAP_MS = 800;
+
+export function NextLotBar({ lot }: { lot: Floor['nextLots'][number] }) {
+  // The button moves on to the following lot, which the second half of a double tap would start.
+  const justChanged = useDebounced(lot.id, DOUBLE_TAP_MS) !== lot.id;
+  return (
+    <View className="gap-2">
+      <Text variant="caption" numberOfLines={2}>
+        <Text variant="captionStrong">{`${lot.variety} ${lot.fruit}`}</Text>
+        {` · ${dotted(gradeAndSize(lot), crateCount(lot))}`}
+      </Text>
+      <UploadBadge lotId={lot.id} />
+      <StartLotButton lot={lot} sessionOpen={lot.sessionOpen} disabled={justChanged} />
+    </View>
+  );
+}
