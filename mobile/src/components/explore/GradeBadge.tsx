@@ -5,19 +5,21 @@ import { Pressable } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { classes } from '@/utils/classes';
 import { exploreHref } from '@/utils/exploreFilters';
+import { entryName } from '@/utils/guideWording';
 
 interface GradeBadgeProps {
   fruit: string;
   grade: Grade;
   size?: Size;
+  /** Without its icon, for a narrow column. */
+  compact?: boolean;
   className?: string;
 }
 
 /** Opens the grade guide at this grade and size. It is a button: keep it outside other buttons. */
-export function GradeBadge({ fruit, grade, size, className }: GradeBadgeProps) {
-  const { t } = useTranslation(['explore', 'common']);
-  const gradeName = grade === 'rejected' ? t('rejected') : t('common:gradeNamed', { grade });
-  const label = size ? `${gradeName} · ${t('common:sizeNamed', { size })}` : gradeName;
+export function GradeBadge({ fruit, grade, size, compact, className }: GradeBadgeProps) {
+  const { t } = useTranslation('explore');
+  const label = size ? `${entryName(grade)} · ${entryName(size)}` : entryName(grade);
   const guide = exploreHref('/grade-guide', { fruit, grade: [grade], size: size && [size] });
   return (
     <Pressable
@@ -29,7 +31,12 @@ export function GradeBadge({ fruit, grade, size, className }: GradeBadgeProps) {
         className,
       )}
     >
-      <Badge solid icon="info" label={label} tone={grade === 'rejected' ? 'danger' : 'neutral'} />
+      <Badge
+        solid
+        icon={compact ? undefined : 'info'}
+        label={label}
+        tone={grade === 'rejected' ? 'danger' : 'neutral'}
+      />
     </Pressable>
   );
 }

@@ -1,7 +1,13 @@
-import type { SalesSummary } from '@fruit-auction/contract';
+import { formatRupees, type SalesSummary } from '@fruit-auction/contract';
+import i18next from 'i18next';
 import { View } from 'react-native';
 
 type Price = NonNullable<SalesSummary['price']>;
+
+export function priceRangeText({ lowPaisePerKg, highPaisePerKg }: Price): string {
+  const [low, high] = [lowPaisePerKg, highPaisePerKg].map(formatRupees);
+  return i18next.t('prices.range', { ns: 'explore', low, high });
+}
 
 interface PriceRangeProps {
   price: Price;

@@ -1,0 +1,1 @@
+export { GradeGuideScreen as default } from '@/components/explore/GradeGuideScreen';

@@ -1,0 +1,23 @@
+import type { Lot } from '@fruit-auction/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { classes } from '@/utils/classes';
+
+interface ColumnsProps {
+  lots: Lot[];
+  children: (lot: Lot) => ReactNode;
+  className?: string;
+}
+
+/** One row of the comparison, with an equal column for each lot. */
+export function Columns({ lots, children, className }: ColumnsProps) {
+  return (
+    <View className={classes('flex-row gap-2', className)}>
+      {lots.map((lot) => (
+        <View key={lot.id} className="flex-1 gap-0.5">
+          {children(lot)}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { formatNumber, invoiceFor, lotPaisePerKg, type Lot } from '@fruit-auction/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Countdown } from '@/components/bidding/Countdown';
+import { shownPrice } from '@/components/bidding/LivePrice';
+import { crateCount, priceCaption } from '@/components/catalogue/lotText';
+import { Badge } from '@/components/ui/Badge';
+import { Money } from '@/components/ui/Money';
+import { Text } from '@/components/ui/Text';
+import { formatWhen } from '@/utils/dates';
+import { entryName } from '@/utils/guideWording';
+import { Columns } from './Columns';
+import { GradeBadge } from './GradeBadge';
+import { WatchButton } from './WatchButton';
+
+const isOnOffer = ({ status }: Lot) => status === 'live' || status === 'draft';
+
+/** The one lot still on offer that is cheaper by the kilogram than every other. */
+function cheapestOf(lots: Lot[]): Lot | undefined {
+  const [best, next] = lots.filter(isOnOffer).sort((a, b) => lotPaisePerKg(a) - lotPaisePerKg(b));
+  return best && next && lotPaisePerKg(best) < lotPaisePerKg(next) ? best : undefined;
+}
+
+function Pair({ main, note }: { main: ReactNode; note?: string }) {
+  return (
+    <>
+      {typeof main === 'string' ? <Text variant="strong">{main}</Text> : main}
+      <Text variant="caption" tone="muted">
+        {note}
+      </Text>
+    </>
+  );
+}
+
+export function CompareFacts({ lots }: { lots: Lot[] }) {
+  const { t } = useTranslation(['explore', 'common']);
+  const cheapest = cheapestOf(lots);
+  const widthShare = 0.95 / lots.length;
+  const weight = (kg: number) => t('common:kg', { weight: formatNumber(kg) });
+  const row = (label: string, cell: (lot: Lot) => ReactNode) => (
+    <View className="gap-1.5 border-t border-border py-3">
+      <Text variant="label">{label}</Text>
+      <Columns lots={lots}>{cell}</Columns>
+    </View>
+  );
+
+  return (
+    <View className="px-gutter">
+      <Columns lots={lots} className="pt-2">
+        {(lot) => (
+          <Pair
+            main={lot.variety}
+            note={`${lot.fruit} · ${t('common:lotNo', { number: lot.lotNo })}`}
+          />
+        )}
+      </Columns>
+      <Columns lots={lots} className="pb-3">
+        {(lot) => (
+          <>
+            <GradeBadge fruit={lot.fruit} grade={lot.grade} compact={lots.length > 2} />
+            <Text variant="strong">{entryName(lot.size)}</Text>
+          </>
+        )}
+      </Columns>
+      {row(t('compare.perKg'), (lot) => (
+        <>
+          <Money paise={lotPaisePerKg(lot)} variant="figureLarge" widthShare={widthShare} />
+          {lot === cheapest && <Badge label={t('compare.lowest')} />}
+        </>
+      ))}
+      {row(t('compare.perCrate'), (lot) => (
+        <Pair
+          main={<Money paise={shownPrice(lot)} widthShare={widthShare} />}
+          note={priceCaption(lot)}
+        />
+      ))}
+      {row(t('compare.total'), (lot) => (
+        <Money paise={invoiceFor(shownPrice(lot), lot.crates).totalPaise} widthShare={widthShare} />
+      ))}
+      {row(t('compare.weight'), (lot) => (
+        <Pair main={weight(lot.netWeightKg)} note={crateCount(lot)} />
+      ))}
+      {row(t('compare.where'), (lot) => (
+        <Pair main={lot.mandi.name} note={lot.mandi.city} />
+      ))}
+      {row(t('compare.when'), (lot) => (
+        <>
+          <Text variant="strong">{t(`common:lotStatus.${lot.status}`)}</Text>
+          <Countdown lot={lot} />
+          {lot.status === 'draft' && <Text variant="caption">{formatWhen(lot.startsAt)}</Text>}
+          <WatchButton lot={lot} className="mt-1" />
+        </>
+      ))}
+    </View>
+  );
+}
