@@ -1,0 +1,83 @@
+import { afterAll, expect, test } from 'vitest';
+import { expectAccessible, expectText, openPhone, openWebMarket } from './support';
+
+const market = await openWebMarket({ config: { lotSeconds: 600 } });
+afterAll(market.close);
+
+const button = (page, name) => page.getByRole('button', { name });
+
+test('from the grid through compare to an accepted bid', async () => {
+  const [buyer, rival] = [await market.buyer(), await market.buyer()];
+  for (const price of [480_00, 500_00, 520_00]) await market.sell(rival, price);
+  const vashi = await market.mandi({ name: 'Vashi APMC', city: 'Navi Mumbai' });
+  const gradeA = await market.liveLot();
+  const gradeB = await market.liveLot({ mandiId: vashi.id, grade: 'B', lotNo: 2, crates: 60 });
+  await market.lot({ size: 'M' });
+
+  const page = await openPhone(market, { as: buyer, path: '/explore' });
+  await expectText(page, '₹24.00 to ₹26.00');
+  await expectAccessible(page);
+  await button(page, 'Grade A, Size L, from ₹20.00 a kg, 1 lot, 50 crates, 1 live').click();
+  await button(page, 'Compare lot 1').click();
+  await page.getByRole('checkbox', { name: 'Grade B' }).click();
+  await expectText(page, '110 crates');
+  await button(page, 'Compare lot 2').click();
+  await expectAccessible(page);
+
+  await button(page, 'Compare 2').click();
+  await expectText(page, '₹20,200.00');
+  await rival.bid(gradeB, 410_00);
+  await expectText(page, '₹24,846.00');
+  await expectAccessible(page);
+
+  await button(page, 'Bid on lot 1').click();
+  await expectText(page, '20% below the recent average');
+  await page.getByTestId('bid-button').click();
+  await page.getByTestId('confirm-bid').click();
+  await expectText(page, 'Yours is the highest bid');
+  expect((await buyer.get(`/lots/${gradeA.id}/bids`)).items).toMatchObject([
+    { mine: true, pricePerCratePaise: 400_00 },
+  ]);
+
+  await page.goBack();
+  await page.goBack();
+  await expectText(page, '110 crates');
+  await page.reload();
+  await expectText(page, '110 crates');
+});
+
+test('a watched lot is on My bids and announces its start', async () => {
+  const lot = await market.lot({ fruit: 'Mango', variety: 'Kesar' });
+  const page = await openPhone(market, {
+    as: await market.buyer(),
+    path: '/explore/lots?fruit=mango',
+  });
+  await button(page, 'Watch lot 1').click();
+  await expectText(page, 'Watching this lot');
+
+  await page.goto(`${market.url}/my-bids`);
+  await expectText(page, 'Kesar');
+  await market.control(lot, 'start');
+  await expectText(page, /starting now/i);
+});
+
+test("an admin's wording reaches the guide behind a buyer's grade badge", async () => {
+  await market.lot({ fruit: 'Guava' });
+  const desk = await openPhone(market, {
+    as: await market.admin(),
+    path: '/admin/grade-guide?fruit=Guava',
+  });
+  await desk.getByLabel('Grade A', { exact: true }).fill('Pink flesh <only> & no scab');
+  await expectAccessible(desk);
+  await button(desk, 'Save').click();
+  await expectText(desk, 'Grade guide saved');
+
+  const page = await openPhone(market, {
+    as: await market.buyer(),
+    path: '/explore/lots?fruit=Guava',
+  });
+  await button(page, 'Grade A: open the grade guide').click();
+  await expectText(page, 'Pink flesh <only> & no scab');
+  await expectText(page, '250 to 350 g a fruit.');
+  await expectAccessible(page);
+});
