@@ -1,10 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { uuidArray } from '../db/database';
+import { hiddenUuidArray } from '../db/prepared';
 
 export function buyerLockQuery(buyerIds: Iterable<string>): SQL {
   return sql`
-    select from buyer_profiles where user_id = any(${uuidArray(buyerIds)})
+    select from buyer_profiles where user_id = any(${hiddenUuidArray(buyerIds)})
     order by user_id for no key update`;
 }
 

@@ -8,8 +8,8 @@ import { sql } from 'drizzle-orm';
 import { buyerLockQuery } from '../accounts/buyer-lock';
 import type { LotRow } from '../catalogue/lot-view';
 import type { Context } from '../context';
-import { epochMs, only, uuidArray } from '../db/database';
-import { queryPrepared } from '../db/prepared';
+import { epochMs, only } from '../db/database';
+import { hiddenUuidArray, queryPrepared } from '../db/prepared';
 import { outstandingPaiseOf } from '../ledger/balance';
 import type { BidRequest, BidRow } from './bid-request';
 import { holdsOf } from './credit';
@@ -42,7 +42,7 @@ export function lockBidLots(tx: Context, requests: readonly BidRequest[], lockin
         high_bid_id as "highBidId", leader_id as "leaderId", high_bidder_no as "highBidderNo",
         bid_count as "bidCount", bidder_count as "bidderCount"
       from lots
-      where id = any(${uuidArray(new Set(requests.map((request) => request.lotId)))})
+      where id = any(${hiddenUuidArray(new Set(requests.map((request) => request.lotId)))})
         and grade <> 'rejected'
       order by id for no key update ${locking === 'skip' ? sql`skip locked` : sql``}`,
   );
@@ -71,26 +71,29 @@ interface FactsRow {
   earlierBids: JsonBid[] | null;
 }
 
+/** Each `limit 1` keeps its lookup on the index, whatever size the tables had when it was planned. */
 function factsQuery(requests: readonly BidRequest[], contenders: readonly BidRequest[]) {
   const keyed = requests.filter((request) => request.requestId);
   const buyersOf = (some: readonly BidRequest[]) => some.map((request) => request.bidder.id);
+  const profilesOf = (some: readonly BidRequest[]) => sql`
+    unnest(${hiddenUuidArray(new Set(buyersOf(some)))}) as asked(id),
+    lateral (select * from buyer_profiles where user_id = asked.id limit 1) as profile`;
   return sql`select
     (select ${epochMs(sql`beat_at`)} from heartbeat) as "beatAtMs",
-    (select json_object_agg(user_id, status) from buyer_profiles
-      where user_id = any(${uuidArray(buyersOf(requests))})) as statuses,
+    (select json_object_agg(user_id, status) from ${profilesOf(requests)}) as statuses,
     (select json_agg(position) from (
       select user_id as id, credit_limit_paise as "creditLimitPaise",
         ${outstandingPaiseOf(sql`user_id`)} as "outstandingPaise",
         (select coalesce(sum("heldPaise"), 0) from ${holdsOf(sql`user_id`)} as hold) as "heldPaise"
-      from buyer_profiles where user_id = any(${uuidArray(buyersOf(contenders))})
+      from ${profilesOf(contenders)}
     ) as position) as credit,
     (select json_object_agg(asked.buyer_id::text || asked.lot_id, bidder_no)
-      from unnest(${uuidArray(buyersOf(contenders))}, ${uuidArray(contenders.map((request) => request.lotId))})
+      from unnest(${hiddenUuidArray(buyersOf(contenders))}, ${hiddenUuidArray(contenders.map((request) => request.lotId))})
         as asked(buyer_id, lot_id),
       lateral (select bidder_no from lot_bidders
         where lot_id = asked.lot_id and buyer_id = asked.buyer_id limit 1) as known) as "bidderNos",
     (select json_agg(earlier)
-      from unnest(${uuidArray(buyersOf(keyed))}, ${uuidArray(keyed.map((request) => request.requestId!))})
+      from unnest(${hiddenUuidArray(buyersOf(keyed))}, ${hiddenUuidArray(keyed.map((request) => request.requestId!))})
         as asked(buyer_id, request_id),
       lateral (
         select id, lot_id as "lotId", buyer_id as "buyerId", seq, bidder_no as "bidderNo",

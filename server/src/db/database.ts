@@ -37,7 +37,7 @@ export function epochMs(timestamp: SQLWrapper): SQL<number> {
 
 /** One parameter however many ids, for `= any(…)`. */
 export function uuidArray(ids: Iterable<string>): SQL {
-  return sql`${`{${[...ids].join(',')}}`}::text::uuid[]`;
+  return sql`${sql.param([...ids])}::uuid[]`;
 }
 
 /** One parameter however many rows, for `json_to_recordset(…)`. */

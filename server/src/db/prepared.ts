@@ -1,6 +1,6 @@
-import type { SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import type { Db } from './database';
+import { uuidArray, type Db } from './database';
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 const namesByText = new Map<string, string>();
@@ -15,4 +15,9 @@ export async function queryPrepared<Row>(db: Db, statement: SQL): Promise<Row[]>
   namesByText.set(query.sql, name);
   const result = await db._.session.prepareQuery(query, undefined, name, false).execute();
   return (result as { rows: Row[] }).rows;
+}
+
+/** `uuidArray` for prepared statements. A planner that can see its length plans every call anew. */
+export function hiddenUuidArray(ids: Iterable<string>): SQL {
+  return sql`(select ${uuidArray(ids)})::uuid[]`;
 }
