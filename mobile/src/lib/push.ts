@@ -7,9 +7,12 @@ import { notificationService } from './notifications';
 /** `off`: not configured. `askable` and `blocked`: the phone's permission is missing. */
 type PushState = 'off' | 'on' | 'askable' | 'blocked';
 
+/** When the phone's permission prompt may be shown. */
+type Prompt = 'always' | 'firstTime' | 'never';
+
 export const usePushState = create<PushState>(() => 'off');
 
-async function register(prompt: 'ask' | 'askOnce'): Promise<PushState> {
+async function register(prompt: Prompt): Promise<PushState> {
   const service = notificationService();
   if (!service) return 'off';
   const { api, projectId } = service;
@@ -19,7 +22,8 @@ async function register(prompt: 'ask' | 'askOnce'): Promise<PushState> {
     importance: api.AndroidImportance.HIGH,
   });
   let permission = await api.getPermissionsAsync();
-  const mayPrompt = prompt === 'ask' || permission.status === 'undetermined';
+  const mayPrompt =
+    prompt === 'always' || (prompt === 'firstTime' && permission.status === 'undetermined');
   if (!permission.granted && mayPrompt) permission = await api.requestPermissionsAsync();
   if (!permission.granted) return permission.canAskAgain ? 'askable' : 'blocked';
   const { data: token } = await api.getExpoPushTokenAsync({ projectId });
@@ -28,6 +32,6 @@ async function register(prompt: 'ask' | 'askOnce'): Promise<PushState> {
 }
 
 /** Never fails: without push, alerts still arrive inside the app. */
-export async function connectPush(prompt: 'ask' | 'askOnce'): Promise<void> {
+export async function connectPush(prompt: Prompt): Promise<void> {
   usePushState.setState(await register(prompt).catch(() => 'off' as const), true);
 }

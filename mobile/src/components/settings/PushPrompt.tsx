@@ -10,7 +10,7 @@ export function PushPrompt() {
   if (state !== 'askable' && state !== 'blocked') return null;
   const action =
     state === 'askable'
-      ? { label: t('push.allow'), onPress: () => void connectPush('ask') }
+      ? { label: t('push.allow'), onPress: () => void connectPush('always') }
       : { label: t('push.openSettings'), onPress: () => void Linking.openSettings() };
   return (
     <Banner icon="bell-off" title={t('push.off')} message={t('push.offHint')} action={action} />
