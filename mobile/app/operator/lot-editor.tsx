@@ -1,0 +1,1 @@
+export { LotEditorScreen as default } from '@/components/lot-editor/LotEditorScreen';
