@@ -29,6 +29,7 @@ export const ledgerEntries = pgTable(
   (table) => [
     unique().on(table.buyerId, table.entryNo),
     unique().on(table.refId),
+    index().on(table.buyerId, table.kind, table.entryNo),
     check(
       'ledger_entries_one_side',
       sql`least(debit_paise, credit_paise) = 0 and greatest(debit_paise, credit_paise) > 0`,
