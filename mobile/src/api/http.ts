@@ -4,4 +4,9 @@ import { SERVER_ORIGIN } from '@/constants/server';
 
 export const API_URL = SERVER_ORIGIN + API_BASE;
 
-export const http = axios.create({ baseURL: API_URL, timeout: 12_000 });
+export const http = axios.create({
+  baseURL: API_URL,
+  timeout: 12_000,
+  // A list goes as `fruit=A&fruit=B`, without brackets.
+  paramsSerializer: { indexes: null },
+});

@@ -10,6 +10,7 @@ import { call, type InputArgs, type Reply } from './client';
 export type Topic = RefreshTopic | 'lot';
 
 const REFETCH_GAP_MS = 100;
+const BROADCAST_GAP_MS = 3000;
 
 interface CacheOptions {
   /** Keeps a copy on the phone, to show while offline. */
@@ -68,6 +69,22 @@ async function refetchTopic(topic: Topic): Promise<void> {
     if (staleAgain.has(topic)) await pause(REFETCH_GAP_MS);
   }
   refetching.delete(topic);
+}
+
+const restingBroadcasts = new Map<Topic, { heardAgain: boolean }>();
+
+/** For the server's `refresh` frames. Those for everyone can come each second, and 4G is dear. */
+export function markStaleOnNews(topic: Topic): void {
+  const resting = restingBroadcasts.get(topic);
+  if (resting) return void (resting.heardAgain = true);
+  markStale(topic);
+  if (topic !== 'catalogue' && topic !== 'explore') return;
+  const rest = { heardAgain: false };
+  restingBroadcasts.set(topic, rest);
+  setTimeout(() => {
+    restingBroadcasts.delete(topic);
+    if (rest.heardAgain) markStaleOnNews(topic);
+  }, BROADCAST_GAP_MS);
 }
 
 export function markStale(...topics: Topic[]): void {

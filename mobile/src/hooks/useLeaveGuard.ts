@@ -15,11 +15,15 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved input is left. Call the result just before leaving after a save. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const allowed = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
-    if (allowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!allowed.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   return () => {
     allowed.current = true;

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { showAlert } from '@/api/live/alerts';
 import { checkLink, onFrame, openLink } from '@/api/live/socket';
 import { resubscribe } from '@/api/live/subscriptions';
-import { markStale } from '@/api/queries';
+import { markStale, markStaleOnNews } from '@/api/queries';
 import { probeServer } from '@/api/reachability';
 import { queryClient } from '@/lib/queryClient';
 import { forgetLots, learnLotState, learnMyAlias } from '@/stores/liveLots';
@@ -30,12 +30,15 @@ function handleFrame(frame: ServerFrame): void {
       // For what no frame carries: the purchase and the next lot.
       return markStale('lot');
     case 'joined':
-      return learnMyAlias(frame.lotId, frame.bidderNo);
+      learnMyAlias(frame.lotId, frame.bidderNo);
+      return markStale('credit', 'myBids');
+    case 'outbid':
+      return markStale('credit', 'myBids');
     case 'notice':
       showAlert(frame.notice);
       return markStale('notices');
     case 'refresh':
-      return markStale(frame.topic);
+      return markStaleOnNews(frame.topic);
   }
 }
 

@@ -9,6 +9,8 @@ export const queryClient = new QueryClient({
     queries: {
       // The server says when data changes, so moving between screens need not refetch.
       staleTime: 15_000,
+      // A covered screen does not observe its queries, and should still have them on return.
+      gcTime: 30 * 60_000,
       // What changed while we were away was never announced to us.
       refetchOnReconnect: 'always',
       retry: (failures, error) =>

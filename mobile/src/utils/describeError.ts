@@ -6,7 +6,7 @@ import { resources, type Namespace } from '@/locales/resources';
 const namespaces = Object.keys(resources.en) as Namespace[];
 
 /** A reply's `minimumPaise` fills a translation's `{{minimum}}`, as rupees. */
-function slotValues(reply: object): Record<string, unknown> {
+export function slotValues(reply: object): Record<string, unknown> {
   return Object.fromEntries(
     Object.entries(reply).map(([name, value]) =>
       name.endsWith('Paise') && typeof value === 'number'

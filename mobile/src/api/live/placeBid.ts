@@ -90,7 +90,8 @@ export async function placeBid(lotId: string, pricePerCratePaise: number): Promi
   useBidsUnderWay.setState({ [lotId]: 'sending' });
   const outcome = await awaitOutcome(request);
   if (outcome.placed) learnMyBid(outcome.bid);
-  else markStale('account', 'credit');
+  // A refusal may mean that the account changed without our hearing of it.
+  markStale('credit', outcome.placed ? 'myBids' : 'account');
   useBidsUnderWay.setState(({ [lotId]: _settled, ...others }) => others, true);
   return outcome;
 }

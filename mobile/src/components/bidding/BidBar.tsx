@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useBidContext } from '@/hooks/useBidContext';
 import { bidStateOf, isAboutPrice } from '@/utils/bidState';
 import { classes } from '@/utils/classes';
+import { isFinal, standingOf } from '@/utils/standing';
 import { bidReason } from './bidReason';
 import { BidSheet } from './BidSheet';
 
@@ -23,6 +24,9 @@ export function BidBar({ lot: fetched }: { lot: Lot }) {
   const reason = bidReason(state);
   const lacksCredit = state.kind === 'refused' && isAboutPrice(state.refusal);
   const mayType = state.kind === 'ready' || lacksCredit;
+  // A leader has no need to bid, so the button steps back.
+  const isQuiet = reason !== null || standingOf(lot) === 'leading';
+  const tone = isQuiet ? 'neutral' : 'inverse';
   const step =
     lot.pricePerCratePaise === null
       ? t('bar.startPrice')
@@ -52,21 +56,21 @@ export function BidBar({ lot: fetched }: { lot: Lot }) {
         onPress={() => open(minimumPaise)}
         className={classes(
           'flex-1 items-center justify-center rounded-lg px-2 active:opacity-70',
-          reason ? 'bg-muted' : 'bg-primary',
+          isQuiet ? 'bg-muted' : 'bg-primary',
         )}
       >
         <Text
           variant={reason ? 'label' : 'heading'}
-          tone={reason ? 'muted' : 'inverse'}
+          tone={reason ? 'muted' : tone}
           maxFontSizeMultiplier={1.2}
           numberOfLines={1}
           adjustsFontSizeToFit
         >
-          {t('bar.bid', { price: formatRupees(minimumPaise) })}
+          {t('bar.bid', { price: isFinal(lot.status) ? '' : formatRupees(minimumPaise) }).trim()}
         </Text>
         <Text
           variant={reason ? 'captionStrong' : 'caption'}
-          tone={reason ? 'neutral' : 'inverse'}
+          tone={tone}
           maxFontSizeMultiplier={1.2}
           className="text-center"
         >

@@ -2,6 +2,7 @@ import { router, Stack, useIsFocused } from 'expo-router';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useSession } from '@/stores/session';
 import { homeOf, mayOpen } from '@/utils/access';
+import { RestWhileCovered } from './RestWhileCovered';
 
 function RoleGate({ routeName, children }: PropsWithChildren<{ routeName: string }>) {
   const allowed = useSession(({ session }) => mayOpen(session?.user, routeName));
@@ -13,7 +14,7 @@ function RoleGate({ routeName, children }: PropsWithChildren<{ routeName: string
     if (router.canDismiss()) router.dismissAll();
     router.replace(home);
   }, [allowed, focused, home]);
-  return allowed ? children : null;
+  return allowed ? <RestWhileCovered>{children}</RestWhileCovered> : null;
 }
 
 /** One stack for every role, so Back and `dismissTo` work across folders. */

@@ -1,13 +1,12 @@
 import type { ParseKeys } from 'i18next';
-import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { classes } from '@/utils/classes';
 import { InTabsContext } from './InTabsContext';
+import { RestWhileCovered } from './RestWhileCovered';
 
 export interface Destination {
   /** The route file's name. */
@@ -73,14 +72,9 @@ export function RoleTabs({ destinations }: { destinations: Destination[] }) {
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false }}
-        // On the web an inactive tab is only stacked behind, where the keyboard still reaches it.
-        screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+        screenLayout={({ children }) => <RestWhileCovered>{children}</RestWhileCovered>}
         tabBar={(bar) => <TabBar {...bar} destinations={destinations} />}
       />
     </InTabsContext>
   );
-}
-
-function WhileFocused({ children }: PropsWithChildren) {
-  return <View className={classes('flex-1', !useIsFocused() && 'web:invisible')}>{children}</View>;
 }

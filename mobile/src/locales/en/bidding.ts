@@ -64,7 +64,6 @@ export default {
     start: 'Start price',
     high: 'Highest bid',
     sold: 'Sold at',
-    perCrate: '{{label}} / crate',
   },
   clock: { endsIn: 'Ends in', extended: 'Extended', closing: 'Closing' },
   strip: {
@@ -81,10 +80,7 @@ export default {
   },
   lot: {
     title: 'Lot',
-    details: 'Details',
-    grade: 'Grade',
-    size: 'Size',
-    crates: 'Crates',
+    variety: 'Variety',
     netWeight: 'Net weight',
     perCrate: 'Weight per crate',
     increment: 'Min increment',
@@ -93,7 +89,6 @@ export default {
     session: 'All lots of this session',
     next: 'Next: lot {{number}}',
     purchase: 'See the purchase',
-    bill: 'Bill',
   },
   board: {
     available: 'Available credit',
@@ -104,7 +99,6 @@ export default {
     live: 'Live now',
     upcoming: 'Watching',
     ended: 'Recent results',
-    watching: 'Watching',
     emptyTitle: 'You are not bidding on anything',
     emptyMessage: 'Lots that you bid on or watch appear here, from every mandi.',
     browse: 'Find a live auction',

@@ -65,7 +65,6 @@ export default {
     start: 'शुरुआती भाव',
     high: 'सबसे ऊँची बोली',
     sold: 'बिक्री भाव',
-    perCrate: '{{label}} / क्रेट',
   },
   clock: { endsIn: 'समय बाकी', extended: 'समय बढ़ा', closing: 'बंद हो रहा है' },
   strip: {
@@ -82,10 +81,7 @@ export default {
   },
   lot: {
     title: 'लॉट',
-    details: 'विवरण',
-    grade: 'ग्रेड',
-    size: 'साइज़',
-    crates: 'क्रेट',
+    variety: 'किस्म',
     netWeight: 'शुद्ध वज़न',
     perCrate: 'वज़न प्रति क्रेट',
     increment: 'न्यूनतम बढ़त',
@@ -94,7 +90,6 @@ export default {
     session: 'इस सत्र के सभी लॉट',
     next: 'अगला: लॉट {{number}}',
     purchase: 'खरीद देखें',
-    bill: 'बिल',
   },
   board: {
     available: 'उपलब्ध उधार',
@@ -105,7 +100,6 @@ export default {
     live: 'अभी लाइव',
     upcoming: 'नज़र में',
     ended: 'हाल के नतीजे',
-    watching: 'नज़र में',
     emptyTitle: 'आप अभी किसी लॉट पर बोली नहीं लगा रहे',
     emptyMessage: 'जिन लॉट पर आप बोली लगाते या नज़र रखते हैं, वे हर मंडी से यहाँ दिखेंगे।',
     browse: 'लाइव नीलामी खोजें',
