@@ -28,6 +28,7 @@ const config: ExpoConfig = {
     },
     // The offline cache holds a buyer's ledger, which must not outlive sign-out in a backup.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     googleServicesFile: env.GOOGLE_SERVICES_FILE,
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
