@@ -6,8 +6,10 @@ CREATE TYPE "public"."lot_status" AS ENUM('draft', 'live', 'sold', 'unsold', 'wi
 CREATE TYPE "public"."session_status" AS ENUM('scheduled', 'live', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."size" AS ENUM('S', 'M', 'L', 'XL');--> statement-breakpoint
 CREATE TYPE "public"."entry_kind" AS ENUM('purchase', 'payment', 'adjustment');--> statement-breakpoint
+CREATE TYPE "public"."payment_failure" AS ENUM('declined', 'cancelled', 'expired', 'not_started', 'not_accepted');--> statement-breakpoint
 CREATE TYPE "public"."payment_method" AS ENUM('online', 'cash', 'bank');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('initiated', 'succeeded', 'failed', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."review_reason" AS ENUM('webhook_missing', 'amount_mismatch', 'currency_mismatch');--> statement-breakpoint
 CREATE TYPE "public"."photo_label" AS ENUM('stack', 'open_crate', 'lower_layer', 'cut_fruit', 'size_reference', 'defects');--> statement-breakpoint
 CREATE TYPE "public"."dispatch_status" AS ENUM('awaiting', 'dispatched');--> statement-breakpoint
 CREATE TABLE "buyer_profiles" (
@@ -243,20 +245,52 @@ CREATE TABLE "notices" (
 	CONSTRAINT "notices_userId_lotId_kind_unique" UNIQUE("user_id","lot_id","kind")
 );
 --> statement-breakpoint
+CREATE TABLE "payment_reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"reason" "review_reason" NOT NULL,
+	"provider_payment_id" text NOT NULL,
+	"captured_amount" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"instrument" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "payment_reviews_providerPaymentId_unique" UNIQUE("provider_payment_id")
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"buyer_id" uuid NOT NULL,
 	"amount_paise" bigint NOT NULL,
+	"refunded_paise" bigint DEFAULT 0 NOT NULL,
 	"method" "payment_method" NOT NULL,
+	"instrument" text,
 	"status" "payment_status" NOT NULL,
+	"failure" "payment_failure",
+	"failure_detail" text,
 	"purchase_id" uuid,
 	"provider_ref" text,
 	"provider_payment_id" text,
 	"reference" text,
+	"reference_key" text,
+	"next_check_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
 	CONSTRAINT "payments_providerRef_unique" UNIQUE("provider_ref"),
 	CONSTRAINT "payments_providerPaymentId_unique" UNIQUE("provider_payment_id"),
-	CONSTRAINT "payments_positive" CHECK (amount_paise > 0)
+	CONSTRAINT "payments_positive" CHECK (amount_paise > 0 and refunded_paise >= 0),
+	CONSTRAINT "payments_failure" CHECK ((status = 'failed') = (failure is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"provider_refund_id" text NOT NULL,
+	"provider_payment_id" text NOT NULL,
+	"payment_id" uuid,
+	"amount_paise" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "refunds_providerRefundId_unique" UNIQUE("provider_refund_id"),
+	CONSTRAINT "refunds_positive" CHECK (amount_paise > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "loose_photos" (
@@ -354,8 +388,10 @@ ALTER TABLE "open_items" ADD CONSTRAINT "open_items_entry_id_ledger_entries_id_f
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_credit_entry_id_ledger_entries_id_fk" FOREIGN KEY ("credit_entry_id") REFERENCES "public"."ledger_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_debit_entry_id_ledger_entries_id_fk" FOREIGN KEY ("debit_entry_id") REFERENCES "public"."ledger_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_reviews" ADD CONSTRAINT "payment_reviews_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_buyer_id_buyer_profiles_user_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."buyer_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lot_images" ADD CONSTRAINT "lot_images_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_buyer_id_buyer_profiles_user_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."buyer_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -382,13 +418,22 @@ CREATE INDEX "sessions_mandi_id_status_starts_at_id_index" ON "sessions" USING b
 CREATE INDEX "sessions_fruit_status_starts_at_id_index" ON "sessions" USING btree ("fruit","status","starts_at","id");--> statement-breakpoint
 CREATE INDEX "watches_lot_id_index" ON "watches" USING btree ("lot_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "ledger_entries_buyer_id_kind_entry_no_index" ON "ledger_entries" USING btree ("buyer_id","kind","entry_no");--> statement-breakpoint
 CREATE INDEX "open_items_buyer_id_entry_no_index" ON "open_items" USING btree ("buyer_id","entry_no");--> statement-breakpoint
 CREATE INDEX "open_items_advances" ON "open_items" USING btree ("buyer_id") WHERE open_paise < 0;--> statement-breakpoint
 CREATE INDEX "settlements_credit_entry_id_index" ON "settlements" USING btree ("credit_entry_id");--> statement-breakpoint
 CREATE INDEX "settlements_debit_entry_id_index" ON "settlements" USING btree ("debit_entry_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_id_index" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_push_due" ON "notices" USING btree ("created_at") WHERE push_due;--> statement-breakpoint
+CREATE INDEX "payment_reviews_payment_id_index" ON "payment_reviews" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "payment_reviews_open" ON "payment_reviews" USING btree ("created_at","id") WHERE resolved_at is null;--> statement-breakpoint
 CREATE INDEX "payments_buyer_id_created_at_id_index" ON "payments" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_status_created_at_id_index" ON "payments" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_created_at_id_index" ON "payments" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_reference_key_index" ON "payments" USING btree ("reference_key") WHERE reference_key is not null;--> statement-breakpoint
+CREATE INDEX "payments_next_check_at_index" ON "payments" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
+CREATE INDEX "refunds_provider_payment_id_index" ON "refunds" USING btree ("provider_payment_id");--> statement-breakpoint
+CREATE INDEX "refunds_payment_id_index" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "lot_images_lot_id_position_index" ON "lot_images" USING btree ("lot_id","position");--> statement-breakpoint
 CREATE INDEX "lot_images_path_index" ON "lot_images" USING btree ("path");--> statement-breakpoint
 CREATE INDEX "purchases_history" ON "purchases" USING btree ("buyer_id","created_at","bill_serial","id","amount_paise","fee_paise","crates","net_weight_grams","grade","dispatch","mandi_id","fruit","search_key");--> statement-breakpoint
