@@ -15,6 +15,7 @@ const pushData = z.object({
   kind: z.enum(noticeKinds),
   lotId: uuid.optional(),
   purchaseId: uuid.optional(),
+  paymentId: uuid.optional(),
 });
 
 function openTappedPushes(userId: string): (() => void) | undefined {

@@ -5,7 +5,7 @@ import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
 import { fakeApi, refuse } from '../support/fakeApi';
 import { fakeLive } from '../support/fakeLive';
-import { passTime, renderScreen, setOffline } from '../support/render';
+import { passTime, renderRoutes, renderScreen, setOffline } from '../support/render';
 
 function Settings() {
   useLanguageSync();
@@ -65,7 +65,8 @@ test("another phone's language starts no tug of war", async () => {
 });
 
 test('signing out offline still empties the keychain', async () => {
-  const app = await renderScreen(<Settings />);
+  const routes = { '(shared)/settings': Settings, '(auth)/sign-in': () => null };
+  const app = await renderRoutes(routes, { url: '/settings' });
   expect(await SecureStore.getItemAsync('session')).not.toBeNull();
   await setOffline(true);
   fireEvent.press(screen.getByText('Sign out'));

@@ -46,7 +46,8 @@ async function address(ctx: Context, due: StoredNotice[]): Promise<Outgoing[]> {
     .where(inArray(users.id, [...new Set(due.map(({ userId }) => userId))]));
   return due.flatMap((notice) => {
     const { id, userId, kind, subject } = notice;
-    const data = { userId, kind, lotId: subject.lotId, purchaseId: subject.purchaseId };
+    const { lotId, purchaseId, paymentId } = subject;
+    const data = { userId, kind, lotId, purchaseId, paymentId };
     return phones
       .filter((phone) => phone.userId === userId)
       .map(({ token, language }) => ({

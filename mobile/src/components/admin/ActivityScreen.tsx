@@ -13,7 +13,8 @@ import { slotValues } from '@/utils/describeError';
 function ActionRow({ entry }: { entry: StaffAction }) {
   const { t } = useTranslation('admin');
   const { action, details, subjectName, actorName, createdAt } = entry;
-  const title = t(`actions.${action}`, { defaultValue: action, replace: slotValues(details) });
+  const name = details.side ? `${action}_${details.side}` : action;
+  const title = t(`actions.${name}`, { defaultValue: action, replace: slotValues(details) });
   const note = details.reason ?? details.reference;
   return (
     <Row title={title}>

@@ -47,6 +47,7 @@ function Business({ buyer }: { buyer: BuyerAccount }) {
   return (
     <Section title={t('buyer.business')} className="px-gutter">
       <View>
+        <FactLine label={t('buyer.name')} value={buyer.businessName} />
         <FactLine label={t('buyer.contact')} value={buyer.contactName} />
         <FactLine label={t(buyer.phone ? 'buyer.phone' : 'buyer.email')} value={contactOf(buyer)} />
         <FactLine label={t('buyer.gstNo')} value={buyer.gstNo ?? t('notGiven')} />
