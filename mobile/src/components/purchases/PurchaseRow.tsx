@@ -1,0 +1,45 @@
+import { formatRupees, type Purchase } from '@fruit-auction/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { LotPhoto } from '@/components/photos/LotPhoto';
+import { Money } from '@/components/ui/Money';
+import { Text } from '@/components/ui/Text';
+import { StatusBadges } from './StatusBadges';
+
+export function PurchaseRow({ purchase }: { purchase: Purchase }) {
+  const { t } = useTranslation(['purchases', 'common']);
+  const { variety, fruit, grade, crates, mandi } = purchase;
+  return (
+    <Pressable
+      role="button"
+      testID="purchase-row"
+      onPress={() => router.push(`/purchases/${purchase.id}`)}
+      className="gap-2.5 border-b border-border px-gutter py-4 active:bg-muted"
+    >
+      <View className="flex-row gap-3">
+        <LotPhoto image={purchase.cover ?? undefined} size={60} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="subheading" numberOfLines={2}>
+            {variety} {fruit}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {t('common:gradeNamed', { grade })} · {t('common:crates', { count: crates })}
+          </Text>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {mandi.name}
+          </Text>
+        </View>
+        <View className="items-end gap-0.5">
+          <Money paise={purchase.totalPaise} variant="figureSmall" widthShare={0.34} />
+          {purchase.payment === 'part_paid' && (
+            <Text variant="captionStrong" tone="danger">
+              {t('amountDue', { amount: formatRupees(purchase.duePaise) })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <StatusBadges purchase={purchase} />
+    </Pressable>
+  );
+}
