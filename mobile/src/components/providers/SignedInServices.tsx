@@ -1,4 +1,5 @@
 import { useAccountSync } from '@/hooks/useAccountSync';
+import { useDiscardDocuments } from '@/hooks/useDiscardDocuments';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
 import { useLiveLink } from '@/hooks/useLiveLink';
 import { usePush } from '@/hooks/usePush';
@@ -11,5 +12,6 @@ export function SignedInServices() {
   useLanguageSync();
   usePush();
   useUploadQueue();
+  useDiscardDocuments();
   return null;
 }
