@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Countdown } from '@/components/bidding/Countdown';
 import { LivePrice } from '@/components/bidding/LivePrice';
-import { StandingBadge } from '@/components/bidding/StandingBadge';
 import { WatchButton } from '@/components/explore/WatchButton';
 import { Text } from '@/components/ui/Text';
 import { useLiveLot } from '@/hooks/useLiveLot';
@@ -35,12 +34,7 @@ export function LotCard({ lot: fetched, showOrigin, footer }: LotCardProps) {
         heightPx={HEIGHT_PX}
         testID="lot-card"
         onPress={() => router.push(`/lots/${lot.id}`)}
-        badges={
-          <>
-            <LotStatusBadge lot={lot} />
-            <StandingBadge lot={lot} />
-          </>
-        }
+        badges={<LotStatusBadge lot={lot} />}
       >
         <Text variant="subheading" numberOfLines={2}>
           {showOrigin ? `${lot.variety} ${lot.fruit}` : lot.variety}

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Countdown } from '@/components/bidding/Countdown';
 import { LivePrice } from '@/components/bidding/LivePrice';
-import { StandingBadge } from '@/components/bidding/StandingBadge';
 import { LotPhoto } from '@/components/photos/LotPhoto';
 import { Text } from '@/components/ui/Text';
 import { useLiveLot } from '@/hooks/useLiveLot';
+import { classes } from '@/utils/classes';
 import { LotStatusBadge } from './LotStatusBadge';
 import { crateCount, dotted, gradeAndSize, lotName, priceCaption, pricePerKg } from './lotText';
 
@@ -38,10 +38,17 @@ export function LotRow(props: LotRowProps) {
         onPress={() => (onPress ? onPress() : router.push(`/lots/${lot.id}`))}
         className="flex-row gap-3 px-gutter py-4 active:bg-muted"
       >
-        <LotPhoto image={lot.images[0]} size={72} />
+        <View className="items-center gap-1">
+          <LotPhoto image={lot.images[0]} size={64} />
+          {lot.status === 'live' && <Countdown lot={lot} variant="figureSmall" />}
+        </View>
         <View className="flex-1 gap-2">
-          <View className={trailing ? 'pr-8' : undefined}>
-            <Text variant="subheading" numberOfLines={2}>
+          <View>
+            <Text
+              variant="subheading"
+              numberOfLines={2}
+              className={classes(Boolean(trailing) && 'pr-6')}
+            >
               {lotName(lot)}
             </Text>
             {showOrigin && (
@@ -56,8 +63,7 @@ export function LotRow(props: LotRowProps) {
           <View className="flex-row items-center justify-between gap-2">
             <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
               <LotStatusBadge lot={lot} />
-              {lot.status === 'live' && <Countdown lot={lot} variant="figureSmall" />}
-              <StandingBadge lot={lot} />
+
               {props.badge}
             </View>
             <View className="items-end">
@@ -69,7 +75,7 @@ export function LotRow(props: LotRowProps) {
           </View>
         </View>
       </Pressable>
-      {trailing ? <View className="absolute right-3 top-1">{trailing}</View> : null}
+      {trailing ? <View className="absolute right-2 top-0">{trailing}</View> : null}
       {footer ? <View className="px-gutter pb-4">{footer}</View> : null}
     </View>
   );

@@ -20,6 +20,9 @@ import { SessionSummary } from './SessionSummary';
 import { SpotlightStrip } from './Spotlight';
 import { useLotStage } from './useLotStage';
 
+const SHORT_LIST_PAGES = 2;
+const LONG_LIST_REST_MS = 60_000;
+
 /** The lots under the hammer, or else the next one, however far down the list they are. */
 function OnTheBlock({ session }: { session: Session }) {
   const live = useQuery(firstLotsQuery(session.id, 'live')).data?.items ?? [];
@@ -41,7 +44,15 @@ export function SessionScreen() {
   const session = useQuery(sessionQuery(id));
   const { value: gradeSize, onChange: setGradeSize } = useGradeSizeParams();
   const stage = useLotStage(session.data);
-  const lots = useInfiniteQuery(sessionLotsQuery(id, { ...gradeSize, statuses: stage.statuses }));
+  const lots = useInfiniteQuery({
+    ...sessionLotsQuery(id, { ...gradeSize, statuses: stage.statuses }),
+    // Every lot that starts anywhere marks this list stale, and a refetch reads all its pages again.
+    // The rows on screen follow their own lots, so a long list can rest between refetches.
+    staleTime: ({ state }) => {
+      const isLong = (state.data?.pages.length ?? 0) > SHORT_LIST_PAGES;
+      return isLong && Date.now() - state.dataUpdatedAt < LONG_LIST_REST_MS ? 'static' : 0;
+    },
+  });
 
   const isFiltered = stage.isNarrowed || gradeSize.grades.length + gradeSize.sizes.length > 0;
   const showAll = () => {

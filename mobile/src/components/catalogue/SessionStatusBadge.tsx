@@ -4,6 +4,5 @@ import { Badge } from '@/components/ui/Badge';
 
 export function SessionStatusBadge({ session: { status } }: { session: Session }) {
   const { t } = useTranslation('catalogue');
-  const isLive = status === 'live';
-  return <Badge label={t(`status.${status}`)} icon={isLive ? 'radio' : undefined} solid={isLive} />;
+  return <Badge label={t(`status.${status}`)} solid={status === 'live'} />;
 }

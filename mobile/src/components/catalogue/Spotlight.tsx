@@ -20,6 +20,7 @@ const GAP_PX = 8;
 /** How much of the next block shows, as a sign that the strip scrolls. */
 const PEEK_PX = 8;
 const MAX_BLOCK_WIDTH_PX = 420;
+const PHOTO_FROM_PX = 300;
 
 interface SpotlightProps extends PropsWithChildren {
   eyebrow: string;
@@ -33,6 +34,7 @@ interface SpotlightProps extends PropsWithChildren {
 
 /** Every line is cut to one, so the list below stays still as lots come and go. */
 export function Spotlight(props: SpotlightProps) {
+  const hasRoom = useContentWidth() >= PHOTO_FROM_PX;
   return (
     <HeroBlock onPress={() => router.push(props.href)} testID="spotlight">
       <View className="flex-row items-center gap-3">
@@ -43,15 +45,13 @@ export function Spotlight(props: SpotlightProps) {
           <Text variant="heading" numberOfLines={1}>
             {props.title}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {props.caption}
-          </Text>
         </View>
-        <LotPhoto image={props.image} size={64} />
+        {hasRoom && <LotPhoto image={props.image} size={48} />}
       </View>
-      <View className="mt-1 min-h-9 flex-row items-center justify-between gap-3">
-        {props.children}
-      </View>
+      <Text variant="caption" tone="muted" numberOfLines={1}>
+        {props.caption}
+      </Text>
+      <View className="min-h-9 flex-row items-center justify-between gap-3">{props.children}</View>
       <View className="-mb-1 min-h-6 flex-row items-center gap-2">
         <Text variant="label" tone="neutral" numberOfLines={1} className="shrink">
           {props.actionLabel}
@@ -66,7 +66,7 @@ export function Spotlight(props: SpotlightProps) {
 
 interface LotSpotlightProps {
   lot: Lot;
-  /** Names the mandi rather than the lot's number. */
+  /** Names the city and the fruit rather than the lot's number. */
   showOrigin?: boolean;
 }
 
@@ -84,8 +84,8 @@ export function LotSpotlight({ lot: fetched, showOrigin }: LotSpotlightProps) {
     <Spotlight
       lot={lot}
       eyebrow={dotted(state, place)}
-      title={showOrigin ? `${lot.variety} ${lot.fruit}` : lot.variety}
-      caption={dotted(gradeAndSize(lot), crateCount(lot))}
+      title={lot.variety}
+      caption={dotted(showOrigin && lot.fruit, gradeAndSize(lot), crateCount(lot))}
       image={lot.images[0]}
       actionLabel={t(mayBid ? 'spotlight.bid' : 'spotlight.viewLot')}
       href={`/lots/${lot.id}`}

@@ -1,6 +1,8 @@
 import { formatRupees, lotPaisePerKg, type Lot } from '@fruit-auction/contract';
 import i18next from 'i18next';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
 
@@ -18,7 +20,7 @@ export function gradeAndSize({ grade, size }: Lot): string {
 }
 
 export function crateCount({ crates }: Pick<Lot, 'crates'>): string {
-  return i18next.t('crates', { count: crates });
+  return i18next.t('crates', { count: crates }).replace(' ', NO_BREAK_SPACE);
 }
 
 export function pricePerKg(lot: Lot): string {

@@ -43,6 +43,20 @@ export function LiveControlScreen() {
       <QueryView query={floor}>
         {({ liveLots, results }) => (
           <View className="gap-6">
+            {liveLots.length === 0 ? (
+              <EmptyState
+                icon="radio"
+                title={t('live.nothing')}
+                message={t(next ? 'live.startBelow' : 'live.nothingReady')}
+                action={next ? undefined : toSessions}
+              />
+            ) : (
+              <Section title={t('live.lots', { count: liveLots.length })} className="px-gutter">
+                {liveLots.map((lot) => (
+                  <LiveLotPanel key={lot.id} lot={lot} />
+                ))}
+              </Section>
+            )}
             {nextLots.length > 1 && (
               <Section title={t('live.nextFrom')} bleed>
                 <ChipStrip>
@@ -56,20 +70,6 @@ export function LiveControlScreen() {
                     />
                   ))}
                 </ChipStrip>
-              </Section>
-            )}
-            {liveLots.length === 0 ? (
-              <EmptyState
-                icon="radio"
-                title={t('live.nothing')}
-                message={t(next ? 'live.startBelow' : 'live.nothingReady')}
-                action={next ? undefined : toSessions}
-              />
-            ) : (
-              <Section title={t('live.lots', { count: liveLots.length })} className="px-gutter">
-                {liveLots.map((lot) => (
-                  <LiveLotPanel key={lot.id} lot={lot} />
-                ))}
               </Section>
             )}
             {results.length > 0 && (

@@ -27,21 +27,22 @@ import { WithdrawLotButton } from './WithdrawLotButton';
 const BIDS_SHOWN = 3;
 
 /** Room for all the bids shown is kept from the start, so that the buttons below never move. */
-function LatestBids({ bids }: { bids: Bid[] }) {
+function LatestBids({ bids, leadingBidId }: { bids: Bid[]; leadingBidId: string | null }) {
   const { t } = useTranslation('operator');
   return (
-    <View className="min-h-[72px] gap-1">
+    <View className="min-h-[68px] gap-1">
       {bids.length === 0 && (
         <Text variant="caption" tone="muted">
           {t('live.noBids')}
         </Text>
       )}
-      {bids.slice(0, BIDS_SHOWN).map((bid, index) => {
-        const tone = index === 0 ? 'success' : 'muted';
+      {bids.slice(0, BIDS_SHOWN).map((bid) => {
+        const leads = bid.id === leadingBidId;
+        const tone = leads ? 'success' : 'muted';
         return (
           <View key={bid.id} className="flex-row items-center gap-3">
             <Text variant="captionStrong" tone={tone} numberOfLines={1} className="flex-1">
-              {index === 0 ? t('live.leads', { name: bid.bidderName }) : bid.bidderName}
+              {leads ? t('live.leads', { name: bid.bidderName }) : bid.bidderName}
             </Text>
             <Money paise={bid.pricePerCratePaise} variant="figureSmall" tone={tone} />
           </View>
@@ -85,7 +86,7 @@ export function LiveLotPanel({ lot: fetched }: { lot: Lot }) {
         </View>
         {isLive ? <Countdown lot={lot} variant="figureLarge" /> : <LotStatusBadge lot={lot} />}
       </View>
-      <LatestBids bids={bids} />
+      <LatestBids bids={bids} leadingBidId={lot.highBidId} />
       {isLive && (
         <View className="flex-row gap-2">
           <WithdrawLotButton lot={lot} size="small" className="flex-1" />

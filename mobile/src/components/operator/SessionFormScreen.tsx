@@ -17,6 +17,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useZodForm } from '@/hooks/useZodForm';
 import { serverNowMs } from '@/lib/serverClock';
 import { useOnline } from '@/stores/network';
+import { formatWhen } from '@/utils/dates';
 import { sessionHref, SESSIONS_TAB, type SessionFormParams } from './links';
 import { useRelist } from './RelistSheet';
 import { useOwnMandi } from './useOwnMandi';
@@ -85,7 +86,9 @@ function SessionForm({ session }: { session?: Session }) {
         control={control}
         name="startsAt"
         label={t('form.startsAt')}
-        hint={t(hasPassed ? 'form.hasPassed' : 'form.inIst')}
+        hint={
+          startsAt && t(hasPassed ? 'form.hasPassed' : 'form.inIst', { when: formatWhen(startsAt) })
+        }
       />
     </Screen>
   );

@@ -13,7 +13,7 @@ export default {
   credit: {
     available: 'Available credit',
     limit: 'Limit {{amount}}',
-    held: '{{amount}} held by your bids',
+    held: '{{amount}} in bids',
   },
   readOnly: {
     pending: {

@@ -18,8 +18,8 @@ export default {
     mandi: 'Mandi',
     fruit: 'Fruit',
     startsAt: 'Start time',
-    inIst: 'India time (IST). Bidding begins only when you start a lot.',
-    hasPassed: 'This time has passed in India. Check the date.',
+    inIst: '{{when}} IST. Bidding begins only when you start a lot.',
+    hasPassed: '{{when}} IST has passed. Check the date.',
   },
   session: {
     addLot: 'Add lot',

@@ -16,7 +16,7 @@ export default {
   credit: {
     available: 'उपलब्ध उधार',
     limit: 'सीमा {{amount}}',
-    held: '{{amount}} आपकी बोलियों में रुका है',
+    held: 'बोलियों में {{amount}}',
   },
   readOnly: {
     pending: {
@@ -29,7 +29,7 @@ export default {
     },
   },
   alerts: {
-    outbid: 'बोली पीछे',
+    outbid: 'बोली कटी',
     leading: 'सबसे आगे',
     watching: 'नज़र में',
     due: 'बकाया {{amount}}',

@@ -1,0 +1,125 @@
+import { auctionRoutes, catalogueRoutes } from '@fruit-auction/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { LiveControlScreen } from '@/components/operator/LiveControlScreen';
+import { SessionFormScreen } from '@/components/operator/SessionFormScreen';
+import { useUploads } from '@/stores/uploads';
+import { fakeApi, NO_REPLY, refuse } from '../support/fakeApi';
+import { fakeLive, lotFrame } from '../support/fakeLive';
+import { aLot, anOperator, aPage, MANDI } from '../support/fixtures';
+import { passTime, renderScreen, setOffline } from '../support/render';
+import { aDraft, aSession, SESSION_ID } from './fixtures';
+
+const user = anOperator();
+const button = (name) => screen.getByRole('button', { name });
+const startedIds = () => fakeApi.calls(auctionRoutes.start).map(({ params }) => params.id);
+
+async function press(name, ms = 200) {
+  fireEvent.press(button(name));
+  await passTime(ms);
+}
+
+function openFloor({ drafts = [], liveLots = [], sessionOpen = true }) {
+  fakeApi.on(catalogueRoutes.floor, () => ({
+    liveLots,
+    results: [],
+    nextLots: drafts.slice(0, 1).map((lot) => ({ ...lot, sessionOpen })),
+  }));
+  fakeApi.on(auctionRoutes.start, () => drafts.shift());
+  return renderScreen(<LiveControlScreen />, { user });
+}
+
+describe('starting a lot', () => {
+  afterEach(() => useUploads.setState({ uploads: [] }));
+
+  test('takes one tap, and a double tap does not start the following lot', async () => {
+    await openFloor({ drafts: [aDraft(1), aDraft(2)] });
+    await passTime(1000);
+    await press('Start lot 1');
+    await press('Start lot 2', 1000);
+    expect(startedIds()).toEqual(['lot-1']);
+    await press('Start lot 2');
+    expect(startedIds()).toEqual(['lot-1', 'lot-2']);
+  });
+
+  test('asks first if it would open a scheduled session', async () => {
+    await openFloor({ drafts: [aDraft(1)], sessionOpen: false });
+    await press('Start lot 1');
+    expect(startedIds()).toEqual([]);
+    await press('Open and start');
+    expect(startedIds()).toEqual(['lot-1']);
+  });
+
+  test('warns that photos are still on the phone', async () => {
+    useUploads.setState({ uploads: [{ id: 'photo', userId: user.id, lot: { id: 'lot-1' } }] });
+    await openFloor({ drafts: [aDraft(1)] });
+    await press('Start lot 1');
+    expect(screen.getByText('1 photo has not been uploaded yet')).toBeOnTheScreen();
+    await press('Wait');
+    expect(startedIds()).toEqual([]);
+  });
+
+  test('shows a refusal', async () => {
+    await openFloor({ drafts: [aDraft(1)] });
+    fakeApi.on(auctionRoutes.start, refuse(409, 'lot_not_draft'));
+    await press('Start lot 1');
+    expect(screen.getByText('This lot is no longer a draft.')).toBeOnTheScreen();
+  });
+});
+
+test('the close confirmation names the buyer and price as they are now', async () => {
+  const lot = aLot();
+  await openFloor({ liveLots: [lot] });
+  fakeApi.on(auctionRoutes.close, lot);
+  await press('Close lot 1');
+  expect(button('Close unsold')).toBeOnTheScreen();
+
+  const bid = {
+    id: 'bid',
+    seq: 2,
+    bidderNo: 1,
+    bidderName: 'Test Traders',
+    pricePerCratePaise: 410_00,
+  };
+  fakeApi.on(auctionRoutes.bids, aPage([bid]));
+  const state = {
+    seq: 2,
+    highBidId: 'bid',
+    highBidderNo: 1,
+    pricePerCratePaise: 410_00,
+    bidCount: 1,
+  };
+  await fakeLive.play(lotFrame('bid', lot, state), 500);
+  expect(screen.getByText('Test Traders')).toBeOnTheScreen();
+  expect(screen.getByText('₹20,500.00')).toBeOnTheScreen();
+  expect(fakeApi.calls(auctionRoutes.close)).toHaveLength(0);
+  await press('Sell at ₹410.00');
+  expect(fakeApi.calls(auctionRoutes.close)).toHaveLength(1);
+});
+
+test('offline, no lot can be started, closed or withdrawn', async () => {
+  await openFloor({ liveLots: [aLot()], drafts: [aDraft(2)] });
+  await setOffline(true);
+  for (const name of [/Start lot 2/, 'Close lot 1', 'Withdraw lot 1']) {
+    expect(button(name)).toBeDisabled();
+  }
+});
+
+test('the session form suggests fruits, and a retry after a lost reply makes no second session', async () => {
+  fakeApi.on(catalogueRoutes.suggestions, { fruits: ['Apple', 'Mango'], varieties: [] });
+  fakeApi.on(catalogueRoutes.createSession, NO_REPLY);
+  const app = await renderScreen(<SessionFormScreen />, { user });
+  await press('Create session');
+  expect(screen.getByText(/required/)).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Fruit'), ' MAN');
+  expect(screen.queryByRole('button', { name: 'Apple' })).toBeNull();
+  await press('Mango');
+  await press('Create session', 5000);
+  fakeApi.on(catalogueRoutes.createSession, aSession());
+  await press('Create session');
+
+  const [first, second] = fakeApi.calls(catalogueRoutes.createSession);
+  expect(first.body).toMatchObject({ fruit: 'Mango', mandiId: MANDI.id });
+  expect(second.idempotencyKey).toBe(first.idempotencyKey);
+  expect(app.getPathname()).toBe(`/operator/sessions/${SESSION_ID}`);
+});
