@@ -29,7 +29,7 @@ function openFloor({ drafts = [], liveLots = [], sessionOpen = true }) {
 }
 
 describe('starting a lot', () => {
-  afterEach(() => useUploads.setState({ uploads: [] }));
+  beforeEach(() => useUploads.setState({ uploads: [] }));
 
   test('takes one tap, and a double tap does not start the following lot', async () => {
     await openFloor({ drafts: [aDraft(1), aDraft(2)] });
