@@ -46,11 +46,12 @@ test('home mandis are the default filter, and the empty state leads past them', 
   expect(lastQuery().mandiId).toBeUndefined();
 });
 
-test('the fruit dropdown filters the sessions', async () => {
-  await openCatalogue({ sessions: [aSession()] });
-  await press(screen.getByLabelText('Fruit: All fruits'));
-  await press(screen.getByRole('radio', { name: 'Mango' }));
+test('filters come from the route, and an empty fruit can be cleared', async () => {
+  await openCatalogue({ params: { fruit: 'Mango', mandi: 'not-an-id' } });
+  expect(screen.getByLabelText('Fruit: Mango')).toBeOnTheScreen();
   expect(lastQuery()).toMatchObject({ fruit: 'Mango', mandiId: MANDI.id });
+  await press(screen.getByRole('button', { name: 'Show all fruits' }));
+  expect(lastQuery().fruit).toBeUndefined();
 });
 
 test('with nothing live it opens on Upcoming', async () => {
