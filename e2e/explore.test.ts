@@ -17,7 +17,7 @@ test('from the grid through compare to an accepted bid', async () => {
   const page = await openPhone(market, { as: buyer, path: '/explore' });
   await expectText(page, '₹24.00 to ₹26.00');
   await expectAccessible(page);
-  await button(page, 'Grade A, Size L, from ₹20.00 a kg, 1 lot, 50 crates, 1 live').click();
+  await button(page, /^Grade A Size L ₹20.00 .* 1 lot 50 crates 1 live/).click();
   await button(page, 'Compare lot 1').click();
   await page.getByRole('checkbox', { name: 'Grade B' }).click();
   await expectText(page, '110 crates');

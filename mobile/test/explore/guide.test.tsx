@@ -63,7 +63,7 @@ describe('the editor', () => {
   test('loses nothing to a failed save or a change of language', async () => {
     fakeApi.on(exploreRoutes.editGuide, NO_REPLY);
     await press('Save');
-    await press('हिन्दी', 'radio');
+    await press('Hindi', 'radio');
     await press('Keep editing');
     expect(screen.getByLabelText('Size XL')).toHaveDisplayValue('Over 90 mm');
   });

@@ -7,7 +7,7 @@ import { gradeGuides } from '../db/schema/explore';
 import { publish, refreshAudience } from '../live/events';
 import { isSold, matching, onOffer } from './lot-sql';
 
-const SAMPLES_PER_GRADE = 3;
+const SAMPLES_PER_GRADE = 2;
 
 function sampleLots(ctx: Context, actor: Actor, fruit: string) {
   const samplesByGrade = tradedGrades.map((grade) => {

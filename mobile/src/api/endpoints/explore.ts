@@ -24,7 +24,7 @@ export function pricesQuery({ fruit, days, variety, size, mandiId }: PriceQuery)
 }
 
 export function guideQuery(fruit: string) {
-  return routeQuery('explore', exploreRoutes.guide, { query: { fruit } });
+  return routeQuery('explore', exploreRoutes.guide, { query: { fruit } }, { offline: true });
 }
 
 export function recentSalesQuery(id: string) {

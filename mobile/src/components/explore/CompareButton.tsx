@@ -14,8 +14,8 @@ export function CompareButton({ lot }: { lot: Lot }) {
   };
   return (
     <Button
-      label={t('compare.title')}
-      accessibilityLabel={t(isPicked ? 'compare.remove' : 'compare.add', { number: lot.lotNo })}
+      label={t(isPicked ? 'compare.added' : 'compare.title')}
+      accessibilityLabel={t(isPicked ? 'compare.takeOut' : 'compare.add', { number: lot.lotNo })}
       icon={isPicked ? 'check' : 'plus'}
       variant={isPicked ? 'primary' : 'secondary'}
       size="small"

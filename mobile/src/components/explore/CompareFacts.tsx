@@ -2,7 +2,6 @@ import { formatNumber, invoiceFor, lotPaisePerKg, type Lot } from '@fruit-auctio
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Countdown } from '@/components/bidding/Countdown';
 import { shownPrice } from '@/components/bidding/LivePrice';
 import { crateCount, priceCaption } from '@/components/catalogue/lotText';
 import { Badge } from '@/components/ui/Badge';
@@ -10,15 +9,16 @@ import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
 import { formatWhen } from '@/utils/dates';
 import { entryName } from '@/utils/guideWording';
+import { isFinal } from '@/utils/standing';
 import { Columns } from './Columns';
 import { GradeBadge } from './GradeBadge';
 import { WatchButton } from './WatchButton';
 
-const isOnOffer = ({ status }: Lot) => status === 'live' || status === 'draft';
-
 /** The one lot still on offer that is cheaper by the kilogram than every other. */
 function cheapestOf(lots: Lot[]): Lot | undefined {
-  const [best, next] = lots.filter(isOnOffer).sort((a, b) => lotPaisePerKg(a) - lotPaisePerKg(b));
+  const [best, next] = lots
+    .filter(({ status }) => !isFinal(status))
+    .sort((a, b) => lotPaisePerKg(a) - lotPaisePerKg(b));
   return best && next && lotPaisePerKg(best) < lotPaisePerKg(next) ? best : undefined;
 }
 
@@ -82,13 +82,11 @@ export function CompareFacts({ lots }: { lots: Lot[] }) {
         <Pair main={weight(lot.netWeightKg)} note={crateCount(lot)} />
       ))}
       {row(t('compare.where'), (lot) => (
-        <Pair main={lot.mandi.name} note={lot.mandi.city} />
-      ))}
-      {row(t('compare.when'), (lot) => (
         <>
-          <Text variant="strong">{t(`common:lotStatus.${lot.status}`)}</Text>
-          <Countdown lot={lot} />
-          {lot.status === 'draft' && <Text variant="caption">{formatWhen(lot.startsAt)}</Text>}
+          <Text variant="captionStrong">{lot.mandi.name}</Text>
+          <Text variant="caption" tone="muted">
+            {lot.status === 'draft' ? formatWhen(lot.startsAt) : lot.mandi.city}
+          </Text>
           <WatchButton lot={lot} className="mt-1" />
         </>
       ))}

@@ -4,17 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LotPhoto } from '@/components/photos/LotPhoto';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
 import { Columns } from './Columns';
 import { NoPhoto } from './NoPhoto';
 
-interface ComparePhotosProps {
-  lots: Lot[];
-  onRemove?: (lot: Lot) => void;
-}
-
 /** The same shot of every lot, so that cut fruit is judged against cut fruit. */
-export function ComparePhotos({ lots, onRemove }: ComparePhotosProps) {
+export function ComparePhotos({ lots }: { lots: Lot[] }) {
   const { t } = useTranslation(['explore', 'photos']);
   const [shown, setShown] = useState<PhotoLabel>();
   const shotOf = ({ images }: Lot, label: PhotoLabel | undefined) =>
@@ -47,15 +41,6 @@ export function ComparePhotos({ lots, onRemove }: ComparePhotosProps) {
                 <LotPhoto image={image} label={`${nameOf(shown)}, ${lot.variety}`} />
               ) : (
                 <NoPhoto reason={t('compare.noSuchPhoto')} />
-              )}
-              {onRemove && (
-                <IconButton
-                  icon="x"
-                  variant="photo"
-                  label={t('compare.remove', { number: lot.lotNo })}
-                  onPress={() => onRemove(lot)}
-                  className="absolute right-0 top-0"
-                />
               )}
             </View>
           );

@@ -3,8 +3,11 @@ import { useQueries } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { hasStatus } from '@/api/ApiError';
 import { lotQuery } from '@/api/endpoints/auction';
+import { Countdown } from '@/components/bidding/Countdown';
+import { ReconnectingBar } from '@/components/bidding/ReconnectingBar';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { OfflineBar } from '@/components/shared/OfflineBar';
 import { QueryFallback } from '@/components/shared/QueryView';
@@ -13,6 +16,7 @@ import { goBack } from '@/components/shared/ScreenHeader';
 import { DetailSkeleton } from '@/components/skeletons/DetailSkeleton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useLiveLot } from '@/hooks/useLiveLot';
 import { compareHref, MAX_COMPARED_LOTS, unpickLot } from '@/stores/comparison';
 import { useUser } from '@/stores/session';
@@ -74,7 +78,6 @@ interface ComparisonProps extends PropsWithChildren {
 
 function Comparison({ fetched: [first, second, third], onRefresh, children }: ComparisonProps) {
   const { t } = useTranslation('explore');
-  const isBuyer = useUser().role === 'buyer';
   // Hooks cannot vary in number, so without a third lot the second is followed twice.
   const lots = [useLiveLot(first), useLiveLot(second), useLiveLot(third ?? second)].slice(
     0,
@@ -85,18 +88,6 @@ function Comparison({ fetched: [first, second, third], onRefresh, children }: Co
     unpickLot(lot.id);
     router.setParams(compareHref(lots.filter(({ id }) => id !== lot.id)).params);
   };
-  const openButton = (lot: Lot) => {
-    const canBid = isBuyer && lot.status === 'live';
-    return (
-      <Button
-        label={t(canBid ? 'compare.bid' : 'compare.view')}
-        accessibilityLabel={t(canBid ? 'compare.bidOn' : 'compare.viewLot', { number: lot.lotNo })}
-        variant={canBid ? 'primary' : 'outline'}
-        size="small"
-        onPress={() => router.push(`/lots/${lot.id}`)}
-      />
-    );
-  };
 
   return (
     <Screen
@@ -105,11 +96,49 @@ function Comparison({ fetched: [first, second, third], onRefresh, children }: Co
       back={BACK}
       layout="bleed"
       onRefresh={onRefresh}
-      footer={<Columns lots={lots}>{openButton}</Columns>}
+      footer={<Columns lots={lots}>{(lot) => <LotAction lot={lot} />}</Columns>}
     >
+      <ReconnectingBar unlessOffline />
       {children}
-      <ComparePhotos lots={lots} onRemove={third && remove} />
+      <ComparePhotos lots={lots} />
       <CompareFacts lots={lots} />
+      {third && (
+        <Columns lots={lots} className="px-gutter">
+          {(lot) => (
+            <Button
+              label={t('compare.drop')}
+              accessibilityLabel={t('compare.remove', { number: lot.lotNo })}
+              variant="secondary"
+              size="small"
+              onPress={() => remove(lot)}
+            />
+          )}
+        </Columns>
+      )}
     </Screen>
+  );
+}
+
+/** Stays in view with the lot's clock, however far the facts are scrolled. */
+function LotAction({ lot }: { lot: Lot }) {
+  const { t } = useTranslation(['explore', 'common']);
+  const canBid = useUser().role === 'buyer' && lot.status === 'live';
+  return (
+    <View className="grow justify-end gap-1">
+      {lot.status === 'live' ? (
+        <Countdown lot={lot} variant="figureSmall" className="text-center" />
+      ) : (
+        <Text variant="captionStrong" className="text-center">
+          {t(`common:lotStatus.${lot.status}`)}
+        </Text>
+      )}
+      <Button
+        label={t(canBid ? 'compare.bid' : 'compare.view')}
+        accessibilityLabel={t(canBid ? 'compare.bidOn' : 'compare.viewLot', { number: lot.lotNo })}
+        variant={canBid ? 'primary' : 'outline'}
+        size="small"
+        onPress={() => router.push(`/lots/${lot.id}`)}
+      />
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import { RECENT_SALES_DAYS, type FruitOnOffer } from '@fruit-auction/contract';
 import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -65,17 +65,12 @@ function FruitExplorer({ fruits }: { fruits: FruitOnOffer[] }) {
   const filters = { ...inRoute, fruit };
   const { variety, mandiId } = filters;
 
-  const isFocused = useIsFocused();
   const grid = useQuery({
     ...gridQuery(filters),
-    subscribed: isFocused,
     refetchInterval: ({ state }) =>
       state.data?.cells.some(({ liveLots }) => liveLots > 0) ? LIVE_GRID_REFRESH_MS : false,
   });
-  const prices = useQuery({
-    ...pricesQuery({ fruit, variety, mandiId, days: RECENT_SALES_DAYS }),
-    subscribed: isFocused,
-  });
+  const prices = useQuery(pricesQuery({ fruit, variety, mandiId, days: RECENT_SALES_DAYS }));
 
   return (
     <View className="gap-3">
@@ -110,7 +105,7 @@ function FruitExplorer({ fruits }: { fruits: FruitOnOffer[] }) {
             onPress={() => router.push(exploreHref('/explore/prices', { fruit, variety, mandiId }))}
           />
           <Tile
-            icon="book-open"
+            icon="info"
             title={t('guide.title')}
             caption={t('grid.guideCaption')}
             onPress={() => router.push(exploreHref('/grade-guide', { fruit }))}

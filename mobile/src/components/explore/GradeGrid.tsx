@@ -1,5 +1,4 @@
 import {
-  formatRupees,
   sizes,
   tradedGrades,
   type GridCell,
@@ -53,7 +52,7 @@ export function GradeGrid({ filters, cells }: GradeGridProps) {
               ) : (
                 <View key={grade} accessible className={classes(CELL, 'border-border')}>
                   <CellName grade={grade} size={size} tone="muted" />
-                  <Text variant="caption" tone="muted" className="mt-2">
+                  <Text variant="caption" tone="muted" className="mt-1">
                     {t('grid.none')}
                   </Text>
                 </View>
@@ -70,7 +69,7 @@ export function GradeGrid({ filters, cells }: GradeGridProps) {
 function CellName({ grade, size, tone }: Pick<GridCell, 'grade' | 'size'> & { tone?: 'muted' }) {
   const { t } = useTranslation();
   return (
-    <Text variant="tab" tone={tone}>
+    <Text variant="captionStrong" tone={tone}>
       {`${t('gradeNamed', { grade })}\n${t('sizeNamed', { size })}`}
     </Text>
   );
@@ -82,18 +81,9 @@ function Cell({ cell, marked, onPress }: { cell: GridCell; marked: boolean; onPr
   const lots = t('lots', { count: cell.lots });
   const crates = t('common:crates', { count: cell.crates });
   const live = liveLots > 0 && t('grid.live', { count: liveLots });
-  const spoken = [
-    t('common:gradeNamed', { grade }),
-    t('common:sizeNamed', { size }),
-    t('grid.from', { price: formatRupees(cell.lowestPaisePerKg) }),
-    lots,
-    crates,
-    live,
-  ];
   return (
     <Pressable
       role="button"
-      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onPress()}
       className={classes(
         CELL,
@@ -102,7 +92,7 @@ function Cell({ cell, marked, onPress }: { cell: GridCell; marked: boolean; onPr
       )}
     >
       <CellName grade={grade} size={size} />
-      <View className="mb-0.5 mt-2">
+      <View className="mb-0.5 mt-1">
         <PerKg paise={cell.lowestPaisePerKg} variant="figure" widthShare={0.235} />
       </View>
       <Text variant="caption" tone="muted">{`${lots}\n${crates}`}</Text>

@@ -1,9 +1,6 @@
 import { sizes, tradedGrades, type Grade, type Size } from '@fruit-auction/contract';
-import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, ChipStrip } from '@/components/ui/Chip';
-import { toggled } from '@/utils/exploreFilters';
+import { ChipStrip } from '@/components/ui/Chip';
+import { LetterChoice } from './LetterChoice';
 
 /** An empty list means all. */
 export interface GradeSizeChoice {
@@ -11,37 +8,27 @@ export interface GradeSizeChoice {
   sizes: Size[];
 }
 
-interface GradeSizeFilterProps extends PropsWithChildren {
+interface GradeSizeFilterProps {
   value: GradeSizeChoice;
   onChange: (value: GradeSizeChoice) => void;
   className?: string;
 }
 
-/** Its children come first in the strip. */
-export function GradeSizeFilter({ value, onChange, className, children }: GradeSizeFilterProps) {
-  const { t } = useTranslation();
+export function GradeSizeFilter({ value, onChange, className }: GradeSizeFilterProps) {
   return (
     <ChipStrip className={className}>
-      {children}
-      {tradedGrades.map((grade) => (
-        <Chip
-          key={grade}
-          label={t('gradeNamed', { grade })}
-          selected={value.grades.includes(grade)}
-          onPress={() =>
-            onChange({ ...value, grades: toggled<Grade>(tradedGrades, value.grades, grade) })
-          }
-        />
-      ))}
-      <View className="mx-1 h-6 w-px bg-border" />
-      {sizes.map((size) => (
-        <Chip
-          key={size}
-          label={t('sizeNamed', { size })}
-          selected={value.sizes.includes(size)}
-          onPress={() => onChange({ ...value, sizes: toggled(sizes, value.sizes, size) })}
-        />
-      ))}
+      <LetterChoice<Grade>
+        kind="grade"
+        letters={tradedGrades}
+        chosen={value.grades}
+        onChange={(grades) => onChange({ ...value, grades })}
+      />
+      <LetterChoice
+        kind="size"
+        letters={sizes}
+        chosen={value.sizes}
+        onChange={(chosen) => onChange({ ...value, sizes: chosen })}
+      />
     </ChipStrip>
   );
 }

@@ -1,4 +1,3 @@
-import { formatRupees } from '@fruit-auction/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Money, type MoneyProps } from '@/components/ui/Money';
@@ -8,12 +7,7 @@ import { Text } from '@/components/ui/Text';
 export function PerKg(props: MoneyProps) {
   const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('perKg', { price: formatRupees(props.paise) })}
-      className="flex-row flex-wrap items-baseline"
-    >
+    <View accessible className="flex-row flex-wrap items-baseline">
       <Money {...props} />
       <Text variant="caption" tone={props.tone ?? 'muted'}>
         {t('perKg', { price: '' })}

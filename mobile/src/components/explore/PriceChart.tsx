@@ -17,7 +17,7 @@ import { priceTicks, spreadApart, unbrokenRuns } from '@/utils/priceChart';
 
 const HEIGHT_PX = 220;
 const INSET_PX = 10;
-const LABEL_PX = 16;
+const LABEL_PX = 18;
 const AXIS_DIGIT_PX = 8;
 const END_LABEL_PX = 14;
 /** Closer than this, marks on every day would hide the line's style. */
@@ -47,14 +47,14 @@ function Stroke({ grade, points }: { grade: TradedGrade; points: string }) {
 function Legend({ grades }: { grades: GradePrices[] }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-1">
       {grades.map(({ grade }) => (
         <View key={grade} className="flex-row items-center gap-1.5">
-          <Svg width={36} height={12}>
-            <Stroke grade={grade} points="0,6 32,6" />
-            <Mark grade={grade} x={31} y={6} />
+          <Svg width={30} height={12}>
+            <Stroke grade={grade} points="0,6 25,6" />
+            <Mark grade={grade} x={25} y={6} />
           </Svg>
-          <Text variant="tab">{t('gradeNamed', { grade })}</Text>
+          <Text variant="captionStrong">{t('gradeNamed', { grade })}</Text>
         </View>
       ))}
     </View>
@@ -114,10 +114,10 @@ export function PriceChart({ from, to, grades }: PriceHistory) {
         className="flex-row justify-between"
         style={{ marginLeft: left, marginRight: width - right }}
       >
-        <Text variant="tab" tone="muted">
+        <Text variant="captionStrong" tone="muted">
           {period.from}
         </Text>
-        <Text variant="tab" tone="muted">
+        <Text variant="captionStrong" tone="muted">
           {period.to}
         </Text>
       </View>
@@ -129,7 +129,7 @@ export function PriceChart({ from, to, grades }: PriceHistory) {
 function AxisLabel({ text, yPx, side }: { text: string; yPx: number; side: 'left' | 'right' }) {
   return (
     <Text
-      variant="tab"
+      variant="captionStrong"
       tone={side === 'left' ? 'muted' : 'neutral'}
       style={{ position: 'absolute', top: yPx - LABEL_PX / 2, [side]: 0 }}
     >

@@ -14,21 +14,21 @@ import { pricesQuery } from '@/api/endpoints/explore';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
 import { Bone, Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useExploreFilters } from '@/hooks/useExploreFilters';
-import { readFilters, toggled } from '@/utils/exploreFilters';
+import { readFilters } from '@/utils/exploreFilters';
 import { ActiveFilters } from './ActiveFilters';
 import { GradePriceFigures } from './GradePriceFigures';
+import { LetterChoice } from './LetterChoice';
 import { MandiPrices } from './MandiPrices';
 import { PriceChart } from './PriceChart';
 import { PriceTable } from './PriceTable';
 
 export function PriceHistoryScreen() {
-  const { t } = useTranslation(['explore', 'common']);
+  const { t } = useTranslation('explore');
   const [filters, change] = useExploreFilters();
   const { fruit = '', days = RECENT_SALES_DAYS, variety, mandiId, size = [] } = filters;
   const query = useQuery({ ...pricesQuery({ ...filters, fruit, days }), enabled: fruit !== '' });
@@ -43,7 +43,7 @@ export function PriceHistoryScreen() {
       layout="bleed"
       onRefresh={query.refetch}
     >
-      <View className="gap-3 pb-5">
+      <View className="gap-4 pb-6">
         <Segmented
           options={pricePeriodDays.map((each) => ({
             value: `${each}`,
@@ -53,16 +53,14 @@ export function PriceHistoryScreen() {
           onChange={(chosen) => change(readFilters({ days: chosen }))}
           className="mx-gutter"
         />
-        <ChipStrip>
-          {sizes.map((each) => (
-            <Chip
-              key={each}
-              label={t('common:sizeNamed', { size: each })}
-              selected={size.includes(each)}
-              onPress={() => change({ size: toggled(sizes, size, each) })}
-            />
-          ))}
-        </ChipStrip>
+        <View className="px-gutter">
+          <LetterChoice
+            kind="size"
+            letters={sizes}
+            chosen={size}
+            onChange={(chosen) => change({ size: chosen })}
+          />
+        </View>
         <ActiveFilters filters={{ variety, mandiId }} onChange={change} />
       </View>
       <QueryView

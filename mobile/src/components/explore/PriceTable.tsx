@@ -14,11 +14,16 @@ export function PriceTable({ grades }: { grades: GradePrices[] }) {
   return (
     <View role="table" aria-label={t('prices.byDay')}>
       <View role="row" className={ROW}>
-        <Text role="columnheader" variant="tab" tone="muted" className="w-14">
+        <Text role="columnheader" variant="captionStrong" tone="muted" className="w-14">
           {t('prices.day')}
         </Text>
         {grades.map(({ grade }) => (
-          <Text key={grade} role="columnheader" variant="tab" className="flex-1 text-right">
+          <Text
+            key={grade}
+            role="columnheader"
+            variant="captionStrong"
+            className="flex-1 text-right"
+          >
             {t('common:gradeNamed', { grade })}
           </Text>
         ))}

@@ -1,9 +1,9 @@
 import { offerSorts, type Lot } from '@fruit-auction/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { offersQuery } from '@/api/endpoints/explore';
+import { ReconnectingBar } from '@/components/bidding/ReconnectingBar';
 import { LotCard } from '@/components/catalogue/LotCard';
 import { PagedList } from '@/components/shared/PagedList';
 import { Screen } from '@/components/shared/Screen';
@@ -30,7 +30,7 @@ export function ResultsScreen() {
   const { t } = useTranslation(['explore', 'common']);
   const [filters, change] = useExploreFilters();
   const gradeSize = useGradeSizeParams();
-  const query = useInfiniteQuery({ ...offersQuery(filters), subscribed: useIsFocused() });
+  const query = useInfiniteQuery(offersQuery(filters));
   const totals = query.data?.pages[0];
   const isComparing = useComparison(({ picked }) => picked.length > 0);
   const columns = Math.max(1, Math.floor(useContentWidth() / NARROWEST_CARD_PX));
@@ -77,6 +77,7 @@ export function ResultsScreen() {
       actions={<FilterButton withFruit filters={filters} onChange={change} />}
       footer={isComparing && <CompareTray />}
     >
+      <ReconnectingBar unlessOffline />
       <PagedList
         key={columns}
         query={query}
