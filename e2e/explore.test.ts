@@ -55,10 +55,11 @@ test('a watched lot is on My bids and announces its start', async () => {
   await button(page, 'Watch lot 1').click();
   await expectText(page, 'Watching this lot');
 
-  await page.goto(`${market.url}/my-bids`);
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: /My bids/ }).click();
   await expectText(page, 'Kesar');
   await market.control(lot, 'start');
-  await expectText(page, /starting now/i);
+  await expectText(page, 'Bidding has started');
 });
 
 test("an admin's wording reaches the guide behind a buyer's grade badge", async () => {

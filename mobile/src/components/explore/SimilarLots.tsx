@@ -23,7 +23,7 @@ export function SimilarLots({ lot }: { lot: Lot }) {
         contentContainerClassName="gap-3 px-gutter"
       >
         {similar.map((other) => (
-          <View key={other.id} className="w-44">
+          <View key={other.id} className="w-64">
             <LotCard
               lot={other}
               showOrigin
@@ -34,6 +34,7 @@ export function SimilarLots({ lot }: { lot: Lot }) {
                   icon="columns"
                   variant="secondary"
                   size="small"
+                  className="mt-2"
                   onPress={() => router.push(compareHref([lot, other]))}
                 />
               }
