@@ -79,9 +79,9 @@ test('the hero figure never goes below zero, and the chips count what needs atte
   const bidOn = (id, highBidderNo) => aLot({ id, myBidderNo: 1, highBidderNo });
   await openCatalogue({ myLots: [bidOn('a', 1), bidOn('b', 2), bidOn('c', 3)] });
   expect(within(screen.getByTestId('available-credit')).getByText('₹0.00')).toBeOnTheScreen();
-  for (const name of [/Outbid\s*2/, /Leading\s*1/, 'Due ₹20,705.00']) {
-    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
-  }
+  expect(screen.getByRole('button', { name: 'Outbid' })).toHaveTextContent('Outbid2');
+  expect(screen.getByRole('button', { name: 'Leading' })).toHaveTextContent('Leading1');
+  expect(screen.getByRole('button', { name: 'Due ₹20,705.00' })).toBeOnTheScreen();
 });
 
 test('a pending buyer can look but is not invited to bid', async () => {
