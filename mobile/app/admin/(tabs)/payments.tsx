@@ -1,0 +1,1 @@
+export { AdminPaymentsScreen as default } from '@/components/payments/AdminPaymentsScreen';

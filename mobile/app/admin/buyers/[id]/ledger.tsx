@@ -1,0 +1,1 @@
+export { BuyerLedgerScreen as default } from '@/components/ledger/BuyerLedgerScreen';

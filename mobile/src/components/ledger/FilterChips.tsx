@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipStrip } from '@/components/ui/Chip';
+import type { Option } from '@/components/ui/option';
+
+interface FilterChipsProps<Value extends string> {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+/** "All", then one chip for each option. */
+export function FilterChips<Value extends string>(props: FilterChipsProps<Value>) {
+  const { t } = useTranslation();
+  return (
+    <ChipStrip className="border-b border-border py-3">
+      {[{ value: undefined, label: t('all') }, ...props.options].map(({ value, label }) => (
+        <Chip
+          key={label}
+          exclusive
+          label={label}
+          selected={value === props.value}
+          onPress={() => props.onChange(value)}
+        />
+      ))}
+    </ChipStrip>
+  );
+}
