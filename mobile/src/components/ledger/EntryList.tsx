@@ -8,7 +8,7 @@ import { OfflineBar } from '@/components/shared/OfflineBar';
 import { PagedList } from '@/components/shared/PagedList';
 import { BalanceSkeleton } from './Balance';
 import { EntryRow } from './EntryRow';
-import { FilterChips } from './FilterChips';
+import { OneOfChips } from './OneOfChips';
 
 type LedgerQuery = ReturnType<typeof ledgerQuery | typeof buyerLedgerQuery>;
 
@@ -33,7 +33,7 @@ export function EntryList({ queryFor, summary, onRefresh }: EntryListProps) {
         {ledger ? summary(ledger) : whole.isLoading && <BalanceSkeleton />}
       </View>
       {ledger && ledger.items.length > 0 && (
-        <FilterChips options={options} value={kind} onChange={setKind} />
+        <OneOfChips options={options} value={kind} onChange={setKind} />
       )}
     </>
   );

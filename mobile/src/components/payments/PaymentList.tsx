@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { paymentsQuery } from '@/api/endpoints/payments';
 import { dotted } from '@/components/catalogue/lotText';
-import { FilterChips } from '@/components/ledger/FilterChips';
+import { OneOfChips } from '@/components/ledger/OneOfChips';
 import { PagedList } from '@/components/shared/PagedList';
 import { Badge } from '@/components/ui/Badge';
 import { Money } from '@/components/ui/Money';
@@ -48,7 +48,7 @@ export function PaymentList() {
   return (
     <PagedList
       query={useInfiniteQuery(paymentsQuery(status))}
-      header={<FilterChips options={options} value={status} onChange={setStatus} />}
+      header={<OneOfChips options={options} value={status} onChange={setStatus} />}
       renderItem={(payment) => <PaymentRow payment={payment} named={isAdmin} />}
       empty={
         status

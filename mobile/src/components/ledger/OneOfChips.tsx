@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import type { Option } from '@/components/ui/option';
 
-interface FilterChipsProps<Value extends string> {
+interface OneOfChipsProps<Value extends string> {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
 }
 
 /** "All", then one chip for each option. */
-export function FilterChips<Value extends string>(props: FilterChipsProps<Value>) {
+export function OneOfChips<Value extends string>(props: OneOfChipsProps<Value>) {
   const { t } = useTranslation();
   return (
     <ChipStrip className="border-b border-border py-3">
