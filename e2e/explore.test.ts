@@ -59,7 +59,7 @@ test('a watched lot is on My bids and announces its start', async () => {
   await page.getByRole('tab', { name: /My bids/ }).click();
   await expectText(page, 'Kesar');
   await market.control(lot, 'start');
-  await expectText(page, 'Bidding has started');
+  await expectText(page, 'Starting now');
 });
 
 test("an admin's wording reaches the guide behind a buyer's grade badge", async () => {

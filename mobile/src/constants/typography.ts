@@ -17,10 +17,10 @@ const variants = {
   title: { face: 'display', size: 30, line: 34, tracking: -1.2, upper: true, maxScale: 1.2 },
   heading: { face: 'display', size: 20, line: 24, tracking: -0.5, upper: true, maxScale: 1.4 },
   subheading: { face: 'display', size: 17, line: 22, tracking: -0.3, maxScale: 1.6 },
-  figureHero: { face: 'figure', size: 44, line: 50, tracking: -1.8, maxScale: 1.1 },
-  figureLarge: { face: 'figure', size: 28, line: 34, tracking: -1, maxScale: 1.2 },
-  figure: { face: 'figure', size: 18, line: 24, tracking: -0.4, maxScale: 1.4 },
-  figureSmall: { face: 'figure', size: 15, line: 20, tracking: -0.2, maxScale: 1.6 },
+  figureHero: { face: 'figure', size: 44, line: 50, tracking: -1, maxScale: 1.1 },
+  figureLarge: { face: 'figure', size: 28, line: 34, tracking: -0.5, maxScale: 1.2 },
+  figure: { face: 'figure', size: 18, line: 24, maxScale: 1.4 },
+  figureSmall: { face: 'figure', size: 15, line: 20, maxScale: 1.6 },
   body: { face: 'text', size: 15, line: 22, maxScale: 2 },
   strong: { face: 'bold', size: 15, line: 22, maxScale: 2 },
   caption: { face: 'text', size: 13, line: 18, maxScale: 2 },
@@ -43,14 +43,14 @@ const latinFamilies: Record<Face, string> = {
 /** Vowel signs stand above and below the line, and are clipped at Latin line heights. */
 const DEVANAGARI_LINE_RATIO = 1.5;
 
-export function typeStyle(variant: TextVariant, language: string): TextStyle {
+export function typeStyle(variant: TextVariant, devanagari: boolean): TextStyle {
   const { face, size, line, tracking, upper } = textVariants[variant];
   const shared: TextStyle = {
     fontSize: size,
     fontVariant: face === 'figure' ? ['tabular-nums'] : undefined,
     textTransform: upper ? 'uppercase' : 'none',
   };
-  if (language !== 'hi' || face === 'figure') {
+  if (!devanagari) {
     return {
       ...shared,
       fontFamily: latinFamilies[face],

@@ -5,16 +5,18 @@ import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/70
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
+import { Platform } from 'react-native';
 
 /** True once text can be drawn. A font that fails to load falls back to the system's. */
 export function useAppFonts(): boolean {
-  const [loaded, error] = useFonts({
+  const latin = useFonts({
     ...Feather.font,
     SpaceGrotesk_700Bold,
     PlusJakartaSans_500Medium,
     PlusJakartaSans_700Bold,
-    NotoSansDevanagari_500Medium,
-    NotoSansDevanagari_700Bold,
   });
-  return loaded || error !== null;
+  const devanagari = useFonts({ NotoSansDevanagari_500Medium, NotoSansDevanagari_700Bold });
+  // A browser redraws text when its font arrives, so the first screen need not wait for the largest.
+  const awaited = Platform.OS === 'web' ? [latin] : [latin, devanagari];
+  return awaited.every(([loaded, error]) => loaded || error !== null);
 }

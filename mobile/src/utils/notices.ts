@@ -23,16 +23,20 @@ export function describeNotice({ kind, lotNo, lotTitle, amountPaise = 0 }: Notic
     lot: `${i18next.t('lotNo', { number: lotNo })} · ${lotTitle}`,
     amount: formatRupees(Math.abs(amountPaise)),
   };
+  const wording = kind === 'adjusted' && amountPaise < 0 ? 'credited' : kind;
   return {
-    title: i18next.t(`kinds.${kind}.title`, { ns: 'notices', ...values }),
-    message: i18next.t(`kinds.${kind}.message`, { ns: 'notices', ...values }),
+    title: i18next.t(`kinds.${wording}.title`, { ns: 'notices', ...values }),
+    message: i18next.t(`kinds.${wording}.message`, { ns: 'notices', ...values }),
     tone: tones[kind],
   };
 }
 
 /** The screen that a notice opens, whether from an alert, the list or a push. */
-export function noticeHref(notice: Pick<Notice, 'kind' | 'lotId' | 'purchaseId'>): string {
+export function noticeHref(
+  notice: Pick<Notice, 'kind' | 'lotId' | 'purchaseId' | 'paymentId'>,
+): string {
   if (notice.kind === 'dispatched' && notice.purchaseId) return `/purchases/${notice.purchaseId}`;
+  if (notice.paymentId) return `/payments/${notice.paymentId}`;
   if (notice.lotId) return `/lots/${notice.lotId}`;
   return notice.kind === 'approved' ? '/catalogue' : '/ledger';
 }

@@ -84,6 +84,7 @@ export const aLot = (changes = {}) => ({
   watched: false,
   purchaseId: null,
   leaderName: null,
+  relistedAsId: null,
   ...changes,
 });
 

@@ -13,6 +13,8 @@ import { aBuyer } from './fixtures';
 /** Advances the fake clock, running whatever comes due. */
 export const passTime = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+const Elsewhere = () => <Text>elsewhere</Text>;
+
 function Services() {
   useAccountSync();
   useLiveLink();
@@ -39,7 +41,13 @@ export async function renderRoutes(routes, { url, user = aBuyer() }) {
     await setSession(fakeApi.session());
   }
   const app = renderRouter(
-    { _layout: Root, index: () => null, '[...elsewhere]': () => <Text>elsewhere</Text>, ...routes },
+    {
+      _layout: Root,
+      index: () => null,
+      '(auth)/sign-in': Elsewhere,
+      '[...elsewhere]': Elsewhere,
+      ...routes,
+    },
     { initialUrl: url },
   );
   await passTime(200);

@@ -25,7 +25,6 @@ export function IdentifierStep({ initial, onSent }: IdentifierStepProps) {
         control={control}
         name="identifier"
         label={t('identifier')}
-        placeholder="98765 43210"
         inputMode="email"
         autoComplete="username"
         autoCapitalize="none"

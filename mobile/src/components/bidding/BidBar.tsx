@@ -11,6 +11,9 @@ import { isFinal, standingOf } from '@/utils/standing';
 import { bidReason } from './bidReason';
 import { BidSheet } from './BidSheet';
 
+/** From ₹1 lakh, the price would not fit the button at 320 px. */
+const LONG_PRICE_PAISE = 1_00_000_00;
+
 /** Both buttons keep their size and place in every state, so nothing moves under the thumb. */
 export function BidBar({ lot: fetched }: { lot: Lot }) {
   const { t } = useTranslation('bidding');
@@ -26,6 +29,7 @@ export function BidBar({ lot: fetched }: { lot: Lot }) {
   const mayType = state.kind === 'ready' || lacksCredit;
   // A leader has no need to bid, so the button steps back.
   const isQuiet = reason !== null || standingOf(lot) === 'leading';
+  const priceVariant = minimumPaise < LONG_PRICE_PAISE ? 'heading' : 'figureSmall';
   const tone = isQuiet ? 'neutral' : 'inverse';
   const step =
     lot.pricePerCratePaise === null
@@ -60,7 +64,7 @@ export function BidBar({ lot: fetched }: { lot: Lot }) {
         )}
       >
         <Text
-          variant={reason ? 'label' : 'heading'}
+          variant={reason ? 'label' : priceVariant}
           tone={reason ? 'muted' : tone}
           maxFontSizeMultiplier={1.2}
           numberOfLines={1}

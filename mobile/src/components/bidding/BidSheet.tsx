@@ -28,6 +28,8 @@ const DOUBLE_TAP_MS = 300;
 
 const bidForm = z.object({ pricePerCratePaise: typed(parseRupees, pricePaise) });
 
+const asTyped = (paise: number) => plainRupees(paise).replace(/\.00$/, '');
+
 interface BidSheetProps {
   context: BidContext;
   /** The price on the button that opened the sheet, or null to type one. */
@@ -39,7 +41,7 @@ interface BidSheetProps {
 export function BidSheet({ context, offeredPaise, onClose }: BidSheetProps) {
   const { t } = useTranslation(['bidding', 'common']);
   const { lot, underWay } = context;
-  const [text, setText] = useState(offeredPaise === null ? '' : plainRupees(offeredPaise));
+  const [text, setText] = useState(offeredPaise === null ? '' : asTyped(offeredPaise));
   const [highBidAtOpening] = useState(lot.pricePerCratePaise);
   const [armed, setArmed] = useState(false);
   const { submit, refused } = useBidSubmission(lot, onClose);
@@ -107,7 +109,7 @@ export function BidSheet({ context, offeredPaise, onClose }: BidSheetProps) {
         editable={!underWay}
         autoFocus={offeredPaise === null}
         selectTextOnFocus
-        placeholder={plainRupees(minimumPaise)}
+        placeholder={asTyped(minimumPaise)}
         error={text.trim() ? parsed.error?.issues[0]?.message : undefined}
         trailing={
           <Button
@@ -116,7 +118,7 @@ export function BidSheet({ context, offeredPaise, onClose }: BidSheetProps) {
             size="small"
             disabled={Boolean(underWay)}
             onPress={() =>
-              setText(plainRupees(isTooLow ? minimumPaise : price + lot.minIncrementPaise))
+              setText(asTyped(isTooLow ? minimumPaise : price + lot.minIncrementPaise))
             }
             className="-mr-2.5"
           />

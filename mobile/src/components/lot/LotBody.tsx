@@ -9,6 +9,7 @@ import { SimilarLots } from '@/components/explore/SimilarLots';
 import { LotGallery } from '@/components/photos/LotGallery';
 import { Button } from '@/components/ui/Button';
 import { useAppWidth } from '@/hooks/useContentWidth';
+import { useUser } from '@/stores/session';
 import { AwakeWhileLive } from './AwakeWhileLive';
 import { LotFacts } from './LotFacts';
 import { PriceBoard } from './PriceBoard';
@@ -31,6 +32,7 @@ function usePhotoHeight(): number {
 
 export function LotBody({ lot }: { lot: LotDetail }) {
   const { t } = useTranslation('bidding');
+  const isBuyer = useUser().role === 'buyer';
   return (
     <ScrollView stickyHeaderIndices={PRICE_STAYS_IN_VIEW} keyboardShouldPersistTaps="handled">
       <LotGallery lot={lot} height={usePhotoHeight()} />
@@ -39,6 +41,16 @@ export function LotBody({ lot }: { lot: LotDetail }) {
         <StandingStrip lot={lot} />
       </View>
       <View className="gap-8 px-gutter pb-8 pt-2">
+        {isBuyer && lot.purchaseId && (
+          <Button
+            label={t('lot.purchase')}
+            icon="file-text"
+            variant="outline"
+            size="small"
+            onPress={() => router.push(`/purchases/${lot.purchaseId}`)}
+            className="-mb-6 mt-2"
+          />
+        )}
         <LotFacts lot={lot} />
         {lot.status !== 'draft' && <BidHistory lot={lot} />}
         <PriceStanding lot={lot} />

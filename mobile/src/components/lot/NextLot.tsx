@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Countdown } from '@/components/bidding/Countdown';
 import { LotPhoto } from '@/components/photos/LotPhoto';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { SchemeScope } from '@/components/ui/SchemeScope';
 import { Text } from '@/components/ui/Text';
@@ -37,22 +36,8 @@ function NextLotButton({ lot }: { lot: Lot }) {
   );
 }
 
-/** Where to go once the lot has ended. It appears above the bid bar, never in its place. */
+/** Appears once the lot has ended: above the bid bar, never in its place. */
 export function NextLot({ lot }: { lot: LotDetail }) {
-  const { t } = useTranslation('bidding');
   const hasEnded = useLiveValue(lot, ({ status }) => isFinal(status));
-  if (!hasEnded) return null;
-  return (
-    <>
-      {lot.purchaseId && (
-        <Button
-          label={t('lot.purchase')}
-          variant="outline"
-          size="small"
-          onPress={() => router.push(`/purchases/${lot.purchaseId}`)}
-        />
-      )}
-      {lot.nextLot && <NextLotButton lot={lot.nextLot} />}
-    </>
-  );
+  return hasEnded && lot.nextLot ? <NextLotButton lot={lot.nextLot} /> : null;
 }

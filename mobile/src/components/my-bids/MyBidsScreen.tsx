@@ -5,7 +5,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { myBidsQuery } from '@/api/endpoints/auction';
-import { BidBar } from '@/components/bidding/BidBar';
 import { ReconnectingBar } from '@/components/bidding/ReconnectingBar';
 import { LotRow } from '@/components/catalogue/LotRow';
 import { WatchButton } from '@/components/explore/WatchButton';
@@ -20,18 +19,19 @@ import { useCredit } from '@/hooks/useCredit';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSoonestFirst } from '@/hooks/useSoonestFirst';
 import { CreditSplit } from './CreditSplit';
+import { LiveBidRow } from './LiveBidRow';
 
 type Group = 'live' | 'upcoming' | 'ended';
 
 const NO_LOTS: Lot[] = [];
 
 const BoardRow = memo(function BoardRow({ lot }: { lot: Lot }) {
+  if (lot.status === 'live') return <LiveBidRow lot={lot} />;
   return (
     <LotRow
       lot={lot}
       showOrigin
       trailing={lot.status === 'draft' && <WatchButton lot={lot} variant="plain" />}
-      footer={lot.status === 'live' && <BidBar lot={lot} />}
     />
   );
 });

@@ -60,12 +60,12 @@ export function Dropdown<Value extends string>(props: DropdownProps<Value>) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const chosen = options.find((option) => option.value === value)?.label ?? placeholder;
   const text = {
-    ...useTypeStyle(props.compact ? 'captionStrong' : 'body'),
+    ...useTypeStyle(props.compact ? 'captionStrong' : 'body', chosen),
     color: palette.foreground,
   };
   const title = { ...useTypeStyle('heading'), color: palette.foreground };
-  const chosen = options.find((option) => option.value === value)?.label ?? placeholder;
   const trigger: TouchableOpacityProps = {
     role: 'button',
     'aria-label': chosen ? `${label}: ${chosen}` : label,

@@ -17,7 +17,10 @@ export function Field(props: FieldProps) {
   const { label, hideLabel, hint, error, className, leading, trailing, large, ...input } = props;
   const [focused, setFocused] = useState(false);
   const palette = usePalette();
-  const { fontFamily } = useTypeStyle(large ? 'figureLarge' : 'body');
+  const { fontFamily } = useTypeStyle(
+    large ? 'figureLarge' : 'body',
+    input.value || input.placeholder,
+  );
   return (
     <FieldFrame {...{ label, hideLabel, hint, error, className }}>
       <View className={fieldBox(error, focused)}>

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { solidFillOf } from '@/constants/tones';
 import { dismissToasts, useOverlays, type Toast } from '@/stores/overlays';
 import { classes } from '@/utils/classes';
-import { statusIcons } from './Banner';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -23,7 +22,6 @@ function ToastCard({ toast }: { toast: Toast }) {
         }}
         className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-4 active:opacity-70"
       >
-        <Icon name={statusIcons[tone]} tone="inverse" />
         <View className="flex-1">
           <Text variant="strong" tone="inverse">
             {title}
@@ -39,7 +37,7 @@ function ToastCard({ toast }: { toast: Toast }) {
         role="button"
         aria-label={t('dismiss')}
         onPress={dismiss}
-        className="w-12 items-center justify-center active:opacity-70"
+        className="w-11 items-center justify-center active:opacity-70"
       >
         <Icon name="x" tone="inverse" />
       </Pressable>
@@ -53,8 +51,9 @@ function Toasts() {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-2 items-center gap-1"
-      style={{ top: top + 8 }}
+      // Clear of the Back button, which alerts would otherwise cover all through a hot auction.
+      className="absolute left-16 right-2 items-end gap-1"
+      style={{ top: top + 4 }}
     >
       {toasts.map((toast) => (
         <ToastCard key={toast.key} toast={toast} />

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { textClassOf, type Tone } from '@/constants/tones';
 import { textVariants, type TextVariant } from '@/constants/typography';
@@ -9,13 +10,18 @@ export interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
+function plainText(children: ReactNode): string {
+  const parts: unknown[] = [children].flat();
+  return parts.filter((part) => typeof part === 'string' || typeof part === 'number').join('');
+}
+
 export function Text({ variant = 'body', tone, className, style, ...rest }: TextProps) {
   const color = textClassOf[tone ?? (variant === 'label' ? 'muted' : 'neutral')];
   return (
     <NativeText
       maxFontSizeMultiplier={textVariants[variant].maxScale}
       className={classes(color, className)}
-      style={[useTypeStyle(variant), style]}
+      style={[useTypeStyle(variant, plainText(rest.children)), style]}
       {...rest}
     />
   );

@@ -82,7 +82,7 @@ export default {
     title: 'Lot',
     variety: 'Variety',
     netWeight: 'Net weight',
-    perCrate: 'Weight per crate',
+    perCrate: 'Each crate',
     increment: 'Min increment',
     mandi: 'Mandi',
     notes: 'Operator’s notes',

@@ -11,7 +11,7 @@ export default {
     won: { title: 'You won, for {{amount}}', message: '{{lot}}' },
     lost: { title: 'Sold to another bidder at {{amount}}', message: '{{lot}}' },
     withdrawn: { title: 'Lot withdrawn', message: '{{lot}}. Your bids on it are cancelled.' },
-    starting: { title: 'Bidding has started', message: '{{lot}}' },
+    starting: { title: 'Starting now', message: '{{lot}}' },
     dispatched: { title: 'Your purchase is on its way', message: '{{lot}}' },
     approved: { title: 'Your account is approved', message: 'You can bid now.' },
     suspended: { title: 'Your account is suspended', message: 'You can still browse and pay.' },
@@ -28,7 +28,8 @@ export default {
       title: 'Payment refunded',
       message: '{{amount}} was returned to you, and is owed again.',
     },
-    adjusted: { title: 'Ledger adjusted', message: 'The market made a correction of {{amount}}.' },
+    adjusted: { title: 'Ledger adjusted', message: '{{amount}} was added to what you owe.' },
+    credited: { title: 'Ledger adjusted', message: '{{amount}} was taken off what you owe.' },
   },
   errors: {},
 };
