@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { CatalogueScreen } from '@/components/catalogue/CatalogueScreen';
 import { fakeApi } from '../support/fakeApi';
 import { fakeLive, lotFrame } from '../support/fakeLive';
-import { aBuyer, aCredit, aLot, aPage, MANDI } from '../support/fixtures';
+import { aBuyer, aCredit, aLot, aPage, inSeconds, MANDI } from '../support/fixtures';
 import { passTime, renderScreen, setOffline } from '../support/render';
 import { aSession, SESSION_ID } from './fixtures';
 
@@ -59,6 +59,13 @@ test('with nothing live it opens on Upcoming', async () => {
   expect(screen.getByRole('tab', { name: /Upcoming/ })).toBeSelected();
   await press(screen.getByRole('tab', { name: /Live/ }));
   expect(screen.getByText('No auction is live right now')).toBeOnTheScreen();
+});
+
+test('a session left unopened on an earlier day is not announced as next', async () => {
+  const forgotten = aSession({ status: 'scheduled', startsAt: inSeconds(-2 * 86_400) });
+  const coming = { ...forgotten, id: 'coming', fruit: 'Mango', startsAt: inSeconds(3600) };
+  await openCatalogue({ sessions: [forgotten, coming] });
+  expect(within(screen.getByTestId('spotlight')).getByText('Mango')).toBeOnTheScreen();
 });
 
 test('the live block follows the bidding and opens its lot', async () => {

@@ -51,6 +51,25 @@ test('a filter that matches nothing keeps the live lot in view and can be cleare
   expect(screen.getAllByTestId('lot-row')).toHaveLength(2);
 });
 
+test('a list of many pages is refetched at most once a minute', async () => {
+  fakeApi.on(catalogueRoutes.session, aSession({ status: 'scheduled' }));
+  fakeApi.on(catalogueRoutes.sessionLots, ({ query }) => {
+    const lotNo = Number(query.cursor ?? 1);
+    return aPage([aDraft(lotNo)], { nextCursor: lotNo < 4 ? String(lotNo + 1) : null });
+  });
+  await renderScreen(<SessionScreen />, { params: { id: SESSION_ID } });
+  for (let page = 0; page < 4; page++) await passTime(200);
+  expect(screen.getAllByTestId('lot-row')).toHaveLength(4);
+
+  const requests = () => fakeApi.calls(catalogueRoutes.sessionLots).length;
+  const before = requests();
+  const refresh = { type: 'refresh', topic: 'catalogue' };
+  await fakeLive.play(refresh, 10_000, refresh, 10_000);
+  expect(requests()).toBe(before);
+  await fakeLive.play(45_000, refresh, 5000);
+  expect(requests()).toBe(before + 4);
+});
+
 test("a card's price per kilo follows the bids", async () => {
   const lot = aLot();
   await renderScreen(<LotCard lot={lot} showOrigin />);

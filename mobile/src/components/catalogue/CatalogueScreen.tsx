@@ -1,5 +1,5 @@
 import type { Session, SessionStatus } from '@fruit-auction/contract';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { overviewQuery, sessionsQuery } from '@/api/endpoints/catalogue';
@@ -12,6 +12,7 @@ import { Screen } from '@/components/shared/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Bone, Skeleton } from '@/components/ui/Skeleton';
 import { useAppWidth } from '@/hooks/useContentWidth';
+import { useOnline } from '@/stores/network';
 import { useUser } from '@/stores/session';
 import { classes } from '@/utils/classes';
 import { AlertChips } from './AlertChips';
@@ -40,7 +41,9 @@ export function CatalogueScreen() {
   const { filter, choose } = choices;
   const columns = useAppWidth() >= TWO_COLUMNS_FROM_PX ? 2 : 1;
 
-  const overview = useQuery(overviewQuery(filter)).data;
+  // While a new filter loads, the last overview keeps the tab and the live block in place.
+  const placeholderData = useOnline() ? keepPreviousData : undefined;
+  const overview = useQuery({ ...overviewQuery(filter), placeholderData }).data;
   const nothingLive = overview?.liveSessionCount === 0;
   const tab = choices.tab ?? (nothingLive ? 'scheduled' : 'live');
   // All three load at once, so that each tab has a copy to show offline.
@@ -52,11 +55,11 @@ export function CatalogueScreen() {
       enabled: (query) => tab === 'closed' || query.state.dataUpdateCount === 0,
     }),
   };
-  const nextSession = itemsOf(lists.live.data)[0] ?? itemsOf(lists.scheduled.data)[0];
+  const current = [...itemsOf(lists.live.data), ...itemsOf(lists.scheduled.data)];
 
   function emptyState(): EmptyStateProps {
-    if (tab !== 'scheduled' && nextSession) {
-      const other = nextSession.status;
+    const other = current[0]?.status;
+    if (tab !== 'scheduled' && other) {
       const action = { label: t(`empty.see.${other}`), onPress: () => choose({ tab: other }) };
       return { icon: 'clock', title: t(`empty.${tab}`), action };
     }
@@ -77,7 +80,7 @@ export function CatalogueScreen() {
           <CreditHero />
         </View>
         <AlertChips />
-        <CatalogueSpotlight liveLots={overview?.liveLots ?? []} nextSession={nextSession} />
+        <CatalogueSpotlight liveLots={overview?.liveLots ?? []} sessions={current} />
       </View>
       <Segmented<SessionStatus>
         className="mx-gutter"

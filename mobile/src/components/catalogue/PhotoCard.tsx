@@ -5,9 +5,9 @@ import { Pressable, View } from 'react-native';
 import { LotPhoto } from '@/components/photos/LotPhoto';
 import { SchemeScope } from '@/components/ui/SchemeScope';
 
-// Dark enough under the text for 4.5:1 even over a white photo.
-const SHADE = ['rgba(0,0,0,0)', 'rgba(0,0,0,0.7)', 'rgba(0,0,0,0.9)'] as const;
-const SHADE_STOPS = [0, 0.4, 1] as const;
+// The middle stop is where the text begins: 60% black keeps it readable over a white photo.
+const SHADE = ['rgba(0,0,0,0)', 'rgba(0,0,0,0.6)', 'rgba(0,0,0,0.9)'] as const;
+const SHADE_STOPS = [0, 0.27, 1] as const;
 
 interface PhotoCardProps extends PropsWithChildren {
   image: LotImage | null | undefined;
@@ -25,7 +25,7 @@ export function PhotoCard({ image, heightPx, badges, onPress, testID, children }
       role="button"
       onPress={() => onPress()}
       testID={testID}
-      className="overflow-hidden bg-zinc-700 active:opacity-80"
+      className="overflow-hidden bg-zinc-900 active:opacity-80"
     >
       {image && <LotPhoto image={image} />}
       <SchemeScope scheme="dark" className="justify-between" style={{ minHeight: heightPx }}>

@@ -17,7 +17,7 @@ export function SessionCard({ session }: { session: Session }) {
   return (
     <PhotoCard
       image={session.cover}
-      heightPx={session.cover ? HEIGHT_PX : 0}
+      heightPx={HEIGHT_PX}
       testID="session-card"
       onPress={() => router.push(`/sessions/${session.id}`)}
       badges={
