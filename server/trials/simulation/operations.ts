@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { BidQueue } from '../../src/auction/bid-queue';
 import { closeDueLots } from '../../src/auction/closing';
 import { beat } from '../../src/auction/outage';
 
 const MOST_LIVE_LOTS = 8;
 
+const codeOf = (outcome) => outcome.rejection?.code ?? 'accepted';
+
 /** Each does one thing to the real market and to the model, and returns how many operations it was. */
 export function operations({ market, model, random, people, admin, seen }) {
+  const secondServer = new BidQueue(market.ctx);
   const inFlight = [];
   const attempts = [];
   const sentBids = [];
@@ -56,10 +60,35 @@ export function operations({ market, model, random, people, admin, seen }) {
       return { expected: model.bid(request), outcome: market.bidQueue.place(request) };
     });
     const outcomes = await Promise.all(placed.map(({ outcome }) => outcome));
-    const codes = outcomes.map((outcome) => outcome.rejection?.code ?? 'accepted');
+    const codes = outcomes.map(codeOf);
     expect(codes).toEqual(placed.map(({ expected }) => expected));
     codes.forEach((code) => seen.add(code));
     return placed.length;
+  }
+
+  /** One buyer's last credit, bid on two lots through two servers. Withdrawing both keeps the run repeatable. */
+  async function race() {
+    const buyer = anyBuyer();
+    const startPricePaise = buyer.limit - buyer.outstanding - model.held(buyer);
+    if (startPricePaise < 1 || buyer.status !== 'approved') return 0;
+    const terms = { crates: 1, startPricePaise, minIncrementPaise: 1 };
+    const lots = [await market.liveLot(terms), await market.liveLot(terms)];
+    const outcomes = await Promise.all(
+      [market.bidQueue, secondServer].map((queue, index) =>
+        queue.place({
+          bidder: people.get(buyer.id),
+          lotId: lots[index].id,
+          pricePerCratePaise: startPricePaise,
+        }),
+      ),
+    );
+    expect(outcomes.map(codeOf).sort()).toEqual(['accepted', 'credit_limit']);
+    for (const lot of lots) {
+      await market.control(lot, 'withdraw');
+      model.start(lot.id, terms);
+      model.withdraw(model.lots.get(lot.id));
+    }
+    return 6;
   }
 
   const end = (action) => async () => {
@@ -169,6 +198,7 @@ export function operations({ market, model, random, people, admin, seen }) {
   const weights = [
     [bidTogether, 38],
     [start, 13],
+    [race, 3],
     [passTime, 8],
     [end('close'), 2],
     [end('withdraw'), 2],
