@@ -30,7 +30,10 @@ test('a cell opens its lots under the same filters, which are still set on retur
   await press('Live', 'radio');
   await press(MANDI.name, 'checkbox');
   await press('Done');
-  await press(/^Grade A\sSize L.*₹20.00.*3 lots\s150 crates.*1 live/s);
+  expect(screen.getByRole('button', { name: 'Grade A\nSize L' })).toHaveTextContent(
+    /₹20.00\/kg3 lots\s150 crates1 live$/,
+  );
+  await press('Grade A\nSize L');
 
   const filters = { fruit: 'Mango', status: 'live', mandiId: MANDI.id };
   expect(lastSearch()).toEqual({ ...filters, grade: 'A', size: 'L' });

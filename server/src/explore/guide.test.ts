@@ -45,7 +45,5 @@ test('samples are lots on offer, then the latest sold, and never a rejected lot'
   await market.lot({ fruit: 'Orange', grade: 'rejected' });
 
   const { samples } = await admin.get('/explore/guide?fruit=orange');
-  expect(samples.map((lot) => lot.id)).toEqual(
-    [upcoming, sold[2], gradeC].map((lot) => lot.id),
-  );
+  expect(samples.map((lot) => lot.id)).toEqual([upcoming, sold[2], gradeC].map((lot) => lot.id));
 });

@@ -8,7 +8,7 @@ import {
   type TradedGrade,
 } from '@fruit-auction/contract';
 import { and, count, desc, eq, ne, or, sql } from 'drizzle-orm';
-import { readLot, selectLots } from '../catalogue/lot-view';
+import { readLot, selectLots, type LotSelection } from '../catalogue/lot-view';
 import type { Actor, Context } from '../context';
 import { only, queryRows } from '../db/database';
 import { keyset, type SortKey } from '../db/paging';
@@ -41,10 +41,22 @@ const sortKeys: Record<OfferSort, SortKey<Lot>[]> = {
   quantity: [[sql`-${lots.crates}`, 'bigint', (lot) => -lot.crates], byId],
 };
 
+/** Picks the ids first, so that the costlier view of a lot is built for one page alone. */
+function firstLots(ctx: Context, actor: Actor, { where, orderBy, limit }: Required<LotSelection>) {
+  const ids = ctx.db
+    .select({ id: lots.id })
+    .from(lots)
+    .innerJoin(sessions, eq(sessions.id, lots.sessionId))
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+  return selectLots(ctx, actor, { where: sql`${lots.id} = any(array${ids})`, orderBy, limit });
+}
+
 export async function listOffers(ctx: Context, actor: Actor, query: OfferQuery) {
   const { where, orderBy, limit, page } = keyset(query, 'asc', sortKeys[query.sort]);
   const [items, totals] = await Promise.all([
-    selectLots(ctx, actor, { where: and(offered(query), where), orderBy, limit }),
+    firstLots(ctx, actor, { where: and(offered(query), where), orderBy, limit }),
     ctx.db.select({ totalLots: count(), totalCrates: crates }).from(lots).where(offered(query)),
   ]);
   return { ...page(items), ...only(totals) };
@@ -99,7 +111,7 @@ export function listFruits({ db }: Context) {
 export async function similarLots(ctx: Context, actor: Actor, lotId: string) {
   const lot = await readLot(ctx, actor, lotId);
   const [sameGrade, sameSize] = [eq(lots.grade, lot.grade), eq(lots.size, lot.size)];
-  return selectLots(ctx, actor, {
+  return firstLots(ctx, actor, {
     where: and(offered({ fruit: lot.fruit }), ne(lots.id, lot.id), or(sameGrade, sameSize)),
     orderBy: [
       desc(sameGrade),
