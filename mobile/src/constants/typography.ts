@@ -42,6 +42,7 @@ const latinFamilies: Record<Face, string> = {
 
 /** Vowel signs stand above and below the line, and are clipped at Latin line heights. */
 const DEVANAGARI_LINE_RATIO = 1.5;
+const DEVANAGARI_MIN_PX = 13;
 
 export function typeStyle(variant: TextVariant, devanagari: boolean): TextStyle {
   const { face, size, line, tracking, upper } = textVariants[variant];
@@ -58,10 +59,12 @@ export function typeStyle(variant: TextVariant, devanagari: boolean): TextStyle 
       letterSpacing: tracking,
     };
   }
+  const fontSize = Math.max(size, DEVANAGARI_MIN_PX);
   // No tracking: it would break the headline that joins a word's letters.
   return {
     ...shared,
     fontFamily: face === 'text' ? 'NotoSansDevanagari_500Medium' : 'NotoSansDevanagari_700Bold',
-    lineHeight: Math.max(line, Math.ceil(size * DEVANAGARI_LINE_RATIO)),
+    fontSize,
+    lineHeight: Math.max(line, Math.ceil(fontSize * DEVANAGARI_LINE_RATIO)),
   };
 }

@@ -1,7 +1,6 @@
 import { formatRupees, minimumBidPaise, type Lot, type Rejection } from '@fruit-auction/contract';
 import i18next from 'i18next';
 import { useEffect, useRef, useState } from 'react';
-import { dismissAlertOf } from '@/api/live/alerts';
 import { placeBid } from '@/api/live/placeBid';
 import { buzz } from '@/lib/haptics';
 import { confirm, toast } from '@/stores/overlays';
@@ -62,12 +61,5 @@ export function useBidSubmission(lot: Lot, onPlaced: () => void) {
     });
   };
 
-  return {
-    refused,
-    submit: (pricePaise: number) => {
-      // The alert that led here is answered, and any new one is about this bid.
-      dismissAlertOf(lot.id);
-      void submit(pricePaise);
-    },
-  };
+  return { refused, submit };
 }

@@ -2,6 +2,7 @@ import { formatRupees, minimumBidPaise, type Lot } from '@fruit-auction/contract
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { dismissAlertOf } from '@/api/live/alerts';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useBidContext } from '@/hooks/useBidContext';
@@ -20,7 +21,11 @@ export function BidBar({ lot: fetched }: { lot: Lot }) {
   const context = useBidContext(fetched);
   const { lot } = context;
   const [draft, setDraft] = useState<{ lotId: string; pricePaise: number | null }>();
-  const open = (pricePaise: number | null) => setDraft({ lotId: lot.id, pricePaise });
+  const open = (pricePaise: number | null) => {
+    // The alert that led here is being answered.
+    dismissAlertOf(lot.id);
+    setDraft({ lotId: lot.id, pricePaise });
+  };
 
   const minimumPaise = minimumBidPaise(lot);
   const state = bidStateOf(context, minimumPaise);

@@ -76,7 +76,7 @@ export function BidSheet({ context, offeredPaise, onClose }: BidSheetProps) {
         loading={Boolean(underWay)}
         disabled={price === undefined}
         disabledReason={reason ?? (price === undefined && t('sheet.enterPrice'))}
-        onPress={() => price !== undefined && submit(price)}
+        onPress={() => price !== undefined && void submit(price)}
         className="min-h-16"
         testID="confirm-bid"
       />

@@ -67,7 +67,8 @@ export function Dropdown<Value extends string>(props: DropdownProps<Value>) {
   };
   const title = { ...useTypeStyle('heading'), color: palette.foreground };
   const trigger: TouchableOpacityProps = {
-    role: 'button',
+    // TouchableOpacity drops `role` on phones.
+    accessibilityRole: 'button',
     'aria-label': chosen ? `${label}: ${chosen}` : label,
     'aria-expanded': open,
   };

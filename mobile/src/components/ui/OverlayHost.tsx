@@ -13,7 +13,10 @@ function ToastCard({ toast }: { toast: Toast }) {
   const { title, message, tone = 'neutral', onPress } = toast;
   const dismiss = () => dismissToasts((shown) => shown === toast);
   return (
-    <View role="alert" className={classes('w-full max-w-md flex-row', solidFillOf[tone])}>
+    <View
+      role="alert"
+      className={classes('w-full max-w-md flex-row border border-background', solidFillOf[tone])}
+    >
       <Pressable
         role="button"
         onPress={() => {
@@ -52,7 +55,7 @@ function Toasts() {
     <View
       pointerEvents="box-none"
       // Clear of the Back button, which alerts would otherwise cover all through a hot auction.
-      className="absolute left-16 right-2 items-end gap-1"
+      className="absolute left-14 right-2 items-end gap-1"
       style={{ top: top + 4 }}
     >
       {toasts.map((toast) => (
