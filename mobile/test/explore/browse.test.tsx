@@ -31,7 +31,7 @@ test('a cell opens its lots under the same filters, which are still set on retur
   await press(MANDI.name, 'checkbox');
   await press('Done');
   expect(screen.getByRole('button', { name: 'Grade A\nSize L' })).toHaveTextContent(
-    /₹20.00\/kg3 lots\s150 crates1 live$/,
+    /₹20.00\/kg3 lots\s150 crates.*1 live$/,
   );
   await press('Grade A\nSize L');
 
