@@ -1,9 +1,18 @@
+import type { LedgerEntry } from '@fruit-auction/contract';
 import { expect } from 'vitest';
 import { startSandbox, webhookUrlOf } from '../src/demo/sandbox/sandbox';
 import type { WebhookEvent } from '../src/demo/sandbox/webhooks';
 import type { Person } from './fixtures';
 import { openMarket, type Market, type MarketOptions } from './market';
 import { testConfig } from './test-config';
+
+export const outstandingOf = async (buyer: Person) => (await buyer.get('/ledger')).outstandingPaise;
+
+/** What each ledger entry did to the balance, oldest first. */
+export async function changesOf(buyer: Person): Promise<number[]> {
+  const { items } = await buyer.get('/ledger?limit=200');
+  return items.map((entry: LedgerEntry) => entry.debitPaise - entry.creditPaise).reverse();
+}
 
 /** A market whose payment provider is the sandbox. `open` may be the browser journeys' opener. */
 export async function openPayingMarket<Opened extends Market = Market>(
@@ -41,6 +50,11 @@ export async function openPayingMarket<Opened extends Market = Market>(
     pay,
     refund: (payment: { reference: string }, amountPaise?: number) =>
       deliver(sandbox.provider.refund(payment.reference, amountPaise).events),
+    /** The admins' review list, for one buyer. */
+    async reviewsOf(buyer: Person) {
+      const { items } = await (await market.admin()).get('/payment-reviews?limit=200');
+      return items.filter((review: { buyerId: string }) => review.buyerId === buyer.id);
+    },
     /** A buyer who owes ₹20,705.00 for one lot. */
     async debtor(fields?: Parameters<Market['buyer']>[0]) {
       const buyer = await market.buyer(fields);
