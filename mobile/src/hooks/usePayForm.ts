@@ -3,7 +3,6 @@ import {
   formatRupees,
   parseRupees,
   paymentRoutes,
-  plainRupees,
   refusePayment,
   typed,
 } from '@fruit-auction/contract';
@@ -25,6 +24,9 @@ interface PayFormOptions {
   purchaseId?: string;
   lotId?: string;
 }
+
+/** Grouped, so that a lakh reads as one. The field draws the ₹ itself. */
+const fieldText = (paise: number) => formatRupees(paise).slice(1);
 
 function payableAmount(outstandingPaise: number) {
   return typed(
@@ -49,13 +51,13 @@ export function usePayForm({
   const amountField = payableAmount(outstandingPaise);
   const { control, submit, setValue, reset, formState } = useZodForm(
     z.object({ amountPaise: amountField }),
-    { amountPaise: plainRupees(suggestedPaise) },
+    { amountPaise: fieldText(suggestedPaise) },
   );
   const { isDirty, isSubmitting } = formState;
   // The first suggestion may come from the saved copy of the balance.
   useEffect(() => {
     if (!isDirty && !isSubmitting) {
-      reset({ amountPaise: plainRupees(suggestedPaise) }, { keepErrors: true });
+      reset({ amountPaise: fieldText(suggestedPaise) }, { keepErrors: true });
     }
   }, [isDirty, isSubmitting, reset, suggestedPaise]);
 
@@ -83,7 +85,7 @@ export function usePayForm({
     /** Undefined while the field holds no amount that can be paid. */
     enteredPaise: amountField.safeParse(useWatch({ control, name: 'amountPaise' })).data,
     enter: (paise: number) =>
-      setValue('amountPaise', plainRupees(paise), { shouldDirty: true, shouldValidate: true }),
+      setValue('amountPaise', fieldText(paise), { shouldDirty: true, shouldValidate: true }),
     pay: submit(async ({ amountPaise }) => {
       // A second try of the same request carries the same key, so it is the same payment.
       const isRepeat = start.isError && start.variables.body.amountPaise === amountPaise;

@@ -10,6 +10,7 @@ import { Screen } from '@/components/shared/Screen';
 import { Button } from '@/components/ui/Button';
 import { useCheckoutReturn } from '@/hooks/useCheckout';
 import { useCredit } from '@/hooks/useCredit';
+import { useFollowedPayment } from '@/hooks/useFollowedPayment';
 import { useOnline } from '@/stores/network';
 import { Balance } from './Balance';
 import { EntryList } from './EntryList';
@@ -18,10 +19,13 @@ export function LedgerScreen() {
   const { t } = useTranslation(['payments', 'common']);
   const online = useOnline();
   const availablePaise = useCredit().data?.availablePaise;
+  const { followed } = useFollowedPayment();
   useCheckoutReturn();
   return (
     <Screen title={t('common:tabs.ledger')} layout="fixed" actions={<HeaderButtons />}>
       <EntryList
+        // A new payment starts the list afresh, so that its banner is in view.
+        key={followed?.id}
         queryFor={ledgerQuery}
         onRefresh={() => markStale(...moneyTopics)}
         summary={(ledger) => (
