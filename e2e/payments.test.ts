@@ -1,0 +1,193 @@
+import type { Page } from 'playwright-core';
+import { afterAll, expect, test } from 'vitest';
+import { changesOf, openPayingMarket } from '../server/test/paying-market';
+import {
+  expectAccessible,
+  expectNoText,
+  expectText,
+  openPhone,
+  openPhoneOnFaultyNetwork,
+  openWebMarket,
+} from './support';
+
+const market = await openPayingMarket({ config: { lotSeconds: 600 } }, openWebMarket);
+afterAll(market.close);
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const amountField = (page: Page) => page.getByRole('textbox', { name: 'Amount' });
+const expectOutstanding = (page: Page, amount: string) =>
+  page.getByTestId('outstanding').getByText(amount).first().waitFor();
+const expectBanner = (page: Page, text: string) =>
+  page.getByTestId('payment-banner').getByText(text).waitFor();
+
+async function openSheet(page: Page, buttonName: string) {
+  const [sheet] = await Promise.all([page.waitForEvent('popup'), button(page, buttonName).click()]);
+  await sheet.getByRole('dialog').waitFor();
+  return sheet;
+}
+
+/** The window closes under the click, which the driver may report as a failure of the click. */
+async function choose(sheet: Page, label: string) {
+  if (!['Pay', 'Decline', 'Cancel'].includes(label)) await sheet.getByText('More cases').click();
+  await Promise.all([sheet.waitForEvent('close'), button(sheet, label).click().catch(String)]);
+}
+
+async function startPaying(page: Page, typed = '5000') {
+  await button(page, 'Pay now').click();
+  await amountField(page).fill(typed);
+  return openSheet(page, 'Pay ₹5,000.00');
+}
+
+test('check 8: paying ₹5,000 of ₹20,705 leaves ₹15,705.00, with a receipt', async () => {
+  const page = await openPhone(market, { as: await market.debtor(), path: '/ledger' });
+  await expectOutstanding(page, '₹20,705.00');
+  await choose(await startPaying(page, 'Rs. 5,000/-'), 'Pay');
+  await expectBanner(page, 'Payment successful');
+  await expectOutstanding(page, '₹15,705.00');
+  await page.getByRole('button', { name: /^Payment.*₹5,000.00.*Credit.*₹15,705.00/ }).waitFor();
+  await expectAccessible(page);
+
+  await button(page, 'View receipt').click();
+  await expectText(page, /^pay_/);
+  await expectText(page, 'Paid towards');
+  await expectAccessible(page);
+});
+
+test('check 9: a declined payment shows the failed banner, changes nothing, and can be retried', async () => {
+  const buyer = await market.debtor();
+  const page = await openPhone(market, { as: buyer, path: '/ledger' });
+  await choose(await startPaying(page), 'Decline');
+  await expectBanner(page, 'Payment failed');
+  await expectBanner(page, 'The payment was declined.');
+  await expectOutstanding(page, '₹20,705.00');
+  expect(await changesOf(buyer)).toEqual([20_705_00]);
+
+  await button(page, 'Try again').click();
+  await choose(await openSheet(page, 'Pay ₹5,000.00'), 'Pay');
+  await expectOutstanding(page, '₹15,705.00');
+  await button(page, 'My payments').click();
+  await page.getByRole('button', { name: /UPI.*pay_.*Paid/ }).waitFor();
+  await page.getByRole('button', { name: /Online.*order_.*Failed/ }).waitFor();
+  await expectAccessible(page);
+});
+
+test('check 10: in airplane mode Ledger shows the saved balance, and Pay now is disabled', async () => {
+  const page = await openPhone(market, { as: await market.debtor(), path: '/ledger' });
+  await expectOutstanding(page, '₹20,705.00');
+  await page.getByRole('tab', { name: 'Catalogue' }).click();
+  await page.context().setOffline(true);
+  await page.getByRole('tab', { name: 'Ledger' }).click();
+  await expectText(page, /^offline, last updated \d\d:\d\d$/);
+  await expectOutstanding(page, '₹20,705.00');
+  expect(await button(page, /^Pay now/).isDisabled()).toBe(true);
+
+  await page.context().setOffline(false);
+  await button(page, 'Pay now').click();
+  await amountField(page).waitFor();
+});
+
+test('cancelling in the sheet, or closing its window, shows the failed banner', async () => {
+  const buyer = await market.debtor();
+  const page = await openPhone(market, { as: buyer, path: '/ledger' });
+  await choose(await startPaying(page), 'Cancel');
+  await expectBanner(page, 'The payment was cancelled.');
+  const sheet = await startPaying(page);
+  await expectBanner(page, 'Confirming your payment');
+  await sheet.close();
+  await expectBanner(page, 'Payment failed');
+  expect(await changesOf(buyer)).toEqual([20_705_00]);
+});
+
+test('confirming outlasts a restart, holds back a second payment, and ends without a socket', async () => {
+  const buyer = await market.debtor();
+  const { page, network } = await openPhoneOnFaultyNetwork(market, { as: buyer, path: '/ledger' });
+  await choose(await startPaying(page), 'Webhook never sent');
+  await expectBanner(page, 'Confirming your payment');
+  await page.reload();
+  await expectBanner(page, 'Confirming your payment');
+  await expectOutstanding(page, '₹20,705.00');
+
+  await button(page, 'Pay now').click();
+  await button(page, 'Pay ₹20,705.00').click();
+  await expectText(page, 'A payment is still being confirmed');
+  await button(page, 'Wait').click();
+  await button(page, 'Back').click();
+  const { items } = await buyer.get('/payments');
+  expect(items).toHaveLength(1);
+
+  network.drop({ only: '/api/v1/live' });
+  await market.deliver(market.sandbox.provider.eventsOf(items[0].providerRef));
+  await expectBanner(page, 'Payment successful');
+  await expectOutstanding(page, '₹15,705.00');
+});
+
+test('where popups are blocked, the tab goes to the sheet and returns to Ledger', async () => {
+  const page = await openPhone(market, { as: await market.debtor(), path: '/pay' });
+  await page.evaluate(() => (window.open = () => null));
+  await button(page, 'Pay ₹20,705.00').click();
+  await page.getByRole('dialog', { name: 'Sandbox' }).waitFor();
+  await expectAccessible(page);
+  await button(page, 'Cancel').click();
+  await expectBanner(page, 'Payment failed');
+});
+
+test('a credit refusal offers the shortfall, and leads back to a bid that is accepted', async () => {
+  const buyer = await market.debtor({ creditLimitPaise: 35_705_00 });
+  const lot = await market.liveLot();
+  const page = await openPhone(market, { as: buyer, path: `/lots/${lot.id}` });
+  await expectText(page, 'credit limit reached, pay to continue');
+  await button(page, 'See the credit needed').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Pay ₹5,000.00' }).click();
+  await page.getByRole('checkbox', { name: 'Shortfall', checked: true }).waitFor();
+  await choose(await openSheet(page, 'Pay ₹5,000.00'), 'Pay');
+  await button(page, 'Back to the lot').click();
+  await page.getByTestId('bid-button').filter({ visible: true }).click();
+  await button(page, 'Confirm ₹400.00').click();
+  await expectText(page, 'Yours is the highest bid');
+});
+
+test('an admin credits a wrong amount from the review list, and the buyer sees it', async () => {
+  const buyer = await market.debtor({ businessName: 'Mehta Fruits' });
+  const page = await openPhone(market, { as: buyer, path: '/ledger' });
+  await choose(await startPaying(page), 'Half the amount captured');
+  await expectBanner(page, 'The market is checking your payment');
+
+  const desk = await openPhone(market, { as: await market.admin(), path: '/admin/payments' });
+  await button(desk, /Mehta Fruits.*Wrong amount.*₹2,500.00/).click();
+  await expectAccessible(desk);
+  await button(desk, 'Credit the buyer').click();
+  await expectNoText(desk, 'Mehta Fruits');
+  await expectBanner(page, '₹2,500.00 is credited');
+  await expectOutstanding(page, '₹18,205.00');
+});
+
+test('an admin records a payment, is warned of its repeat, and posts an adjustment', async () => {
+  const buyer = await market.debtor();
+  const path = `/admin/buyers/${buyer.id}/ledger`;
+  const desk = await openPhone(market, { as: await market.admin(), path });
+  async function record(rupees: string, reference: string) {
+    await button(desk, 'Record payment').click();
+    await amountField(desk).fill(rupees);
+    await desk.getByRole('radio', { name: 'Bank transfer' }).click();
+    await desk.getByRole('textbox', { name: 'Reference' }).fill(reference);
+    await button(desk, 'Record payment').click();
+  }
+  await record('20,000', 'UTR 8841');
+  await expectOutstanding(desk, '₹705.00');
+  await record('500', 'utr8841');
+  await expectText(desk, /₹20,000.00 from Test Traders was recorded with it/);
+  await button(desk, 'Record anyway').click();
+  await expectOutstanding(desk, '₹205.00');
+
+  await button(desk, 'Post adjustment').click();
+  await amountField(desk).fill('300');
+  await desk.getByRole('textbox', { name: 'Reason' }).fill('Short weight');
+  await expectAccessible(desk);
+  await button(desk, 'Post adjustment').click();
+  await expectOutstanding(desk, 'Advance ₹95.00');
+  await desk.getByRole('radio', { name: 'Adjustments' }).click();
+  await expectText(desk, 'Short weight · by Market admin');
+  await expectNoText(desk, 'UTR 8841');
+  expect(await changesOf(buyer)).toEqual([20_705_00, -20_000_00, -500_00, -300_00]);
+});
