@@ -1,17 +1,26 @@
 import { accountRoutes, auctionRoutes, marketRoutes } from '@fruit-auction/contract';
 import { QueryObserver } from '@tanstack/react-query';
-import { getItemAsync } from 'expo-secure-store';
+import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import { ApiError } from '@/api/ApiError';
 import { call } from '@/api/client';
 import { markStale, markStaleOnNews, routeQuery } from '@/api/queries';
 import { queryClient } from '@/lib/queryClient';
 import { usePreferences } from '@/stores/preferences';
-import { currentSession, setSession } from '@/stores/session';
+import { currentSession, restoreSession, setSession } from '@/stores/session';
 import { describeError } from '@/utils/describeError';
 import { pause } from '@/utils/pause';
 import { fakeApi, NO_REPLY, refuse } from '../support/fakeApi';
 
 beforeEach(() => setSession(fakeApi.session()));
+
+test('a start restores the sign-in from the keychain, and survives an unreadable one', async () => {
+  await setItemAsync('session', '{"accessToken":');
+  await restoreSession();
+  expect(currentSession()).toBeNull();
+  await setItemAsync('session', JSON.stringify(fakeApi.session()));
+  await restoreSession();
+  expect(currentSession()).toEqual(fakeApi.session());
+});
 
 describe('an expired access token', () => {
   beforeEach(() => {

@@ -84,6 +84,8 @@ export function Dropdown<Value extends string>(props: DropdownProps<Value>) {
         testID={props.testID}
         props={trigger}
         listMode="MODAL"
+        // Left automatic, it would measure the page before each opening.
+        dropDownDirection="BOTTOM"
         modalTitle={label}
         modalAnimationType="fade"
         searchable={options.length >= SEARCHABLE_FROM}
