@@ -11,7 +11,7 @@ export default {
   refund: 'रिफ़ंड',
   bill: 'बिल {{billNo}}',
   showAll: 'सभी दिखाएँ',
-  kinds: { purchase: 'खरीद', payment: 'भुगतान', adjustment: 'समायोजन' },
+  kinds: { purchase: 'खरीद', payment: 'भुगतान', adjustment: 'सुधार' },
   sides: { credit: 'जमा', debit: 'नामे' },
   methods: {
     online: 'ऑनलाइन',
@@ -69,7 +69,7 @@ export default {
     available: 'उपलब्ध',
     balance: 'बाकी {{amount}}',
     by: '{{name}} द्वारा',
-    filters: { purchase: 'खरीद', payment: 'भुगतान', adjustment: 'समायोजन' },
+    filters: { purchase: 'खरीद', payment: 'भुगतान', adjustment: 'सुधार' },
     empty: 'अभी कोई लेन-देन नहीं',
     emptyMessage: 'हर जीता हुआ लॉट और हर भुगतान यहाँ बाकी रकम के साथ दिखेगा।',
   },
@@ -168,14 +168,14 @@ export default {
     },
   },
   adjust: {
-    title: 'समायोजन दर्ज करें',
+    title: 'सुधार दर्ज करें',
     side: 'प्रविष्टि',
     hints: {
       credit: 'खरीदार का बकाया घटेगा, जैसे वज़न कम निकलने पर',
       debit: 'खरीदार का बकाया बढ़ेगा, जैसे गलती से दर्ज भुगतान पलटने पर',
     },
     reasonHint: 'खरीदार को यह खाते में दिखेगा',
-    done: 'समायोजन दर्ज हुआ',
+    done: 'सुधार दर्ज हुआ',
   },
   errors: {
     nothing_due: 'कुछ बकाया नहीं है',
