@@ -1,5 +1,5 @@
 import {
-  MIN_PAYMENT_PAISE,
+  nearestPayablePaise,
   type AppliedCredit,
   type PurchaseDetail,
 } from '@fruit-auction/contract';
@@ -30,7 +30,7 @@ async function readApplied({ db }: Context, purchaseId: string): Promise<Applied
       select ${epochMs(sql`settled.created_at`)} as "appliedMs",
         settled.amount_paise as "amountPaise", payments.id as "paymentId",
         coalesce(payments.method::text, 'adjustment') as source,
-        coalesce(payments.reference, payments.provider_payment_id, credit.reason) as reference
+        coalesce(payments.provider_payment_id, payments.reference, credit.reason) as reference
       from ledger_entries debit
       join settlements settled on settled.debit_entry_id = debit.id
       join ledger_entries credit on credit.id = settled.credit_entry_id
@@ -56,14 +56,13 @@ async function readDetail(tx: Context, buyer: Actor, id: string): Promise<Purcha
   const sale = await readOwnPurchase(tx, buyer.id, id);
   const lot = await readLot(tx, buyer, sale.lotId);
   const outstandingPaise = await readOutstandingPaise(tx, buyer.id);
-  const payablePaise = Math.min(Math.max(sale.duePaise, MIN_PAYMENT_PAISE), outstandingPaise);
   return {
     ...sale,
     lot,
     cover: lot.images[0] ?? null,
     winningBid: await readWinningBid(tx, sale.lotId),
     applied: await readApplied(tx, id),
-    payablePaise: sale.duePaise > 0 ? payablePaise : null,
+    payablePaise: sale.duePaise > 0 ? nearestPayablePaise(sale.duePaise, outstandingPaise) : null,
   };
 }
 

@@ -24,8 +24,8 @@ async function* write(statement: Statement) {
   for await (const lines of statement.pages) {
     yield csvRows(
       lines.map((line) => [
-        istDay(line.createdMs),
-        istTime(line.createdMs),
+        istDay(line.createdAt),
+        istTime(line.createdAt),
         line.entryNo,
         kindWords[line.kind],
         line.particulars,

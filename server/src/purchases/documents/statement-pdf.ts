@@ -25,10 +25,10 @@ function entryRow(paper: Paper, line: StatementLine) {
   const side = (paise: number): Paragraph[] => [[paise ? formatRupees(paise) : null, 'small']];
   const reference = line.kind === 'purchase' ? `Bill ${line.reference}` : line.reference;
   const cells: Paragraph[][] = [
-    [[printedDay(istDay(line.createdMs)), 'small']],
+    [[printedDay(istDay(line.createdAt)), 'small']],
     [
       [line.particulars, 'small'],
-      [line.kind === 'adjustment' ? 'Adjustment' : reference, 'note'],
+      [reference ?? (line.kind === 'adjustment' ? 'Adjustment' : null), 'note'],
     ],
     side(line.debitPaise),
     side(line.creditPaise),

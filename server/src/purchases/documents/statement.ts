@@ -1,37 +1,19 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import {
-  fromIst,
-  istDay,
-  type DayRange,
-  type EntryKind,
-  type MarketDetails,
-  type PaymentMethod,
-} from '@fruit-auction/contract';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { fromIst, istDay, type DayRange, type MarketDetails } from '@fruit-auction/contract';
+import { and, asc, between, desc, eq, lt } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { epochMs, queryRows } from '../../db/database';
 import { buyerProfiles } from '../../db/schema/accounts';
 import { ledgerEntries } from '../../db/schema/ledger';
 import type { Parties } from '../../db/schema/purchases';
 import { found } from '../../http/errors';
+import { readEntries } from '../../ledger/entry-view';
 import { readMarketDetails } from '../../market/details';
 import { endOfDay } from '../filter';
 
 const ROWS_PER_QUERY = 200;
 
-interface EntryRow {
-  entryNo: number;
-  createdMs: number;
-  kind: EntryKind;
-  debitPaise: number;
-  creditPaise: number;
-  balancePaise: number;
-  reason: string | null;
-  sale: { billNo: string; goods: string; crates: number; mandi: string } | null;
-  payment: { method: PaymentMethod; reference: string | null } | null;
-}
-
-export type StatementLine = EntryRow & { particulars: string; reference: string };
+type Entry = Awaited<ReturnType<typeof readEntries>>[number];
+export type StatementLine = Entry & { particulars: string; reference: string | null };
 
 export interface Statement {
   name: string;
@@ -46,37 +28,27 @@ export interface Statement {
 
 const paymentWords = { online: 'Online payment', cash: 'Cash payment', bank: 'Bank transfer' };
 
-function describe({ sale, payment, reason }: EntryRow) {
-  if (sale) {
-    const crates = `${sale.crates} ${sale.crates === 1 ? 'crate' : 'crates'}`;
-    return { particulars: `${sale.goods}, ${crates}, ${sale.mandi}`, reference: sale.billNo };
-  }
-  if (!payment) return { particulars: reason ?? '', reference: '' };
-  // Left bare, a long transfer number turns into 4.1E+15 in Excel, and 0042 into 42.
-  const reference = payment.reference ? `Ref. ${payment.reference}` : '';
-  return { particulars: paymentWords[payment.method], reference };
+function describe(entry: Entry): StatementLine {
+  const { kind, method, lotTitle, reason, billNo, reference } = entry;
+  const particulars = kind === 'payment' && method ? paymentWords[method] : (lotTitle ?? reason);
+  return {
+    ...entry,
+    particulars: particulars ?? '',
+    // Left bare, a long transfer number turns into 4.1E+15 in Excel, and 0042 into 42.
+    reference: billNo ?? (reference && `Ref. ${reference}`),
+  };
 }
 
-async function* readLines({ db }: Context, buyerId: string, afterNo: number, lastNo: number) {
+async function* readLines(ctx: Context, buyerId: string, afterNo: number, lastNo: number) {
+  const { entryNo } = ledgerEntries;
   for (let after = afterNo; after < lastNo; after += ROWS_PER_QUERY) {
-    const rows = await queryRows<EntryRow>(
-      db,
-      sql`
-        select entry_no as "entryNo", ${epochMs(sql`created_at`)} as "createdMs", kind, reason,
-          debit_paise as "debitPaise", credit_paise as "creditPaise",
-          balance_paise as "balancePaise",
-          (select json_build_object('billNo', bill_no, 'goods', variety || ' ' || lots.fruit,
-              'crates', lots.crates, 'mandi', parties->'mandi'->>'name')
-            from purchases join lots on lots.id = lot_id where purchases.id = ref_id) as sale,
-          (select json_build_object('method', method,
-              'reference', coalesce(reference, provider_payment_id))
-            from payments where payments.id = ref_id) as payment
-        from ledger_entries
-        where buyer_id = ${buyerId}
-          and entry_no between ${after + 1} and ${Math.min(after + ROWS_PER_QUERY, lastNo)}
-        order by entry_no`,
-    );
-    yield rows.map((row) => ({ ...row, ...describe(row) }));
+    const numbered = between(entryNo, after + 1, Math.min(after + ROWS_PER_QUERY, lastNo));
+    const entries = await readEntries(ctx, {
+      where: and(eq(ledgerEntries.buyerId, buyerId), numbered),
+      orderBy: [asc(entryNo)],
+      limit: ROWS_PER_QUERY,
+    });
+    yield entries.map(describe);
     await nextTurn();
   }
 }
