@@ -6,7 +6,7 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**'];
 
-const SERVER = { regex: '(^|/)server(/|$)', message: 'Share code with the server in contract/.' };
+const SERVER = { regex: '^(\\.\\./)+server/', message: 'Share code with the server in contract/.' };
 const APP = { regex: '^(\\.\\./)+mobile/', message: 'Share code with the app in contract/.' };
 const DEMO = { regex: '(^|/)demo(/|$)', message: 'Only the command line imports the demo.' };
 const AXIOS = { regex: '^axios$', message: 'Screens and components reach the API through hooks.' };

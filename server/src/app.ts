@@ -1,3 +1,4 @@
+import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyHelmet from '@fastify/helmet';
 import fastifySwagger from '@fastify/swagger';
@@ -64,6 +65,11 @@ export async function buildApp(
   await app.register(fastifyHelmet, securityHeaders);
   // Any origin may call: the credential is a bearer token, which a browser never adds by itself.
   await app.register(fastifyCors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  await app.register(fastifyCompress, {
+    encodings: ['gzip'],
+    threshold: 2048,
+    globalDecompression: false,
+  });
   await app.register(fastifySwagger, {
     openapi: {
       info: { title: 'Fruit Auction API', version: '1' },

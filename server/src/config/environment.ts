@@ -4,7 +4,7 @@ import { StartupError } from './startup-error';
 
 export type Environment = Record<string, string | undefined>;
 
-export const text = z.string('is not set');
+export const text = z.string();
 
 export const wholeNumber = (min: number, max: number) =>
   text
@@ -37,13 +37,25 @@ export const sharedSettings = {
   EXTENSION_SECONDS: wholeNumber(1, 3600).default(15),
 };
 
-/** Names every faulty setting at once, and never repeats a value, which may be a secret. */
-export function readEnvironment<Schema extends z.ZodType>(schema: Schema, env: Environment) {
-  const given = Object.entries(env)
-    .map(([name, value]) => [name, value?.trim()])
-    .filter(([, value]) => value);
-  const result = schema.safeParse(Object.fromEntries(given));
+const describeMissing = ({ input }: { input?: unknown }) =>
+  input === undefined ? 'is not set' : undefined;
+
+/**
+ * Parses the environment with each schema. A blank counts as unset. The error names every faulty
+ * setting at once, and never repeats a value, which may be a secret.
+ */
+export function readEnvironment<const Schemas extends readonly [z.ZodType, ...z.ZodType[]]>(
+  env: Environment,
+  schemas: Schemas,
+) {
+  const given = Object.fromEntries(
+    Object.entries(env)
+      .map(([name, value]) => [name, value?.trim()])
+      .filter(([, value]) => value),
+  );
+  const inputs = schemas.map(() => given);
+  const result = z.tuple(schemas).safeParse(inputs, { error: describeMissing });
   if (result.success) return result.data;
-  const faults = result.error.issues.map(({ path, message }) => `  ${path.join('')} ${message}`);
+  const faults = result.error.issues.map(({ path, message }) => `  ${String(path[1])} ${message}`);
   throw new StartupError(['These settings need attention:', ...faults].join('\n'));
 }

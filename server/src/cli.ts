@@ -1,0 +1,35 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { StartupError } from './config/startup-error';
+import { Refusal } from './http/errors';
+
+// Each command is loaded on demand, so that a real server never loads the demo or the sandbox.
+const program = new Command('fruit-auction')
+  .description('Live fruit auctions. Settings come from the environment: see docs/deployment.md.')
+  .showHelpAfterError();
+
+program
+  .command('demo')
+  .description('run the whole product on sample data, with a simulated market')
+  .option('--lan', 'let phones on this network in; anyone there can sign in as the admin')
+  .action(async (options) => (await import('./commands/demo')).runDemo(options));
+
+program
+  .command('serve')
+  .description('run a real market on PostgreSQL')
+  .action(async () => (await import('./commands/serve')).serve());
+
+program
+  .command('create-admin')
+  .description('add an admin to a real market')
+  .argument('<phone-or-email>', 'what the admin will sign in with')
+  .option('--name <name>', 'shown beside what the admin does')
+  .action(async (identifier, { name }) =>
+    (await import('./commands/create-admin')).addAdmin(identifier, name),
+  );
+
+await program.parseAsync().catch((error: unknown) => {
+  if (!(error instanceof StartupError || error instanceof Refusal)) throw error;
+  console.error(error.message);
+  process.exit(1);
+});
