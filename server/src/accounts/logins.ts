@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, type SignedIn } from '@fruit-auction/contract';
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNull, not } from 'drizzle-orm';
 import { inTransaction, type Context } from '../context';
 import { only } from '../db/database';
 import { logins, refreshTokens } from '../db/schema/accounts';
@@ -10,18 +10,22 @@ import { signAccessToken } from './access-tokens';
 import { readUser } from './user-view';
 
 export const LOGIN_DAYS = 30;
-/** How long a used refresh token still works, for a phone that never got the reply. */
+/** How long a refresh token still works once a token that replaced it has been used. */
 export const REFRESH_GRACE_MS = 2 * 60_000;
 
 const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
 
-async function issueTokens(ctx: Context, login: { id: string; userId: string }): Promise<SignedIn> {
+async function issueTokens(
+  ctx: Context,
+  login: { id: string; userId: string },
+  replaces?: string,
+): Promise<SignedIn> {
   const refreshToken = randomBytes(32).toString('base64url');
   await ctx.db
     .insert(refreshTokens)
     .values({ tokenHash: hashToken(refreshToken), loginId: login.id });
   return {
-    accessToken: await signAccessToken(ctx, login.id),
+    accessToken: await signAccessToken(ctx, login.id, replaces),
     refreshToken,
     user: await readUser(ctx, login.userId),
   };
@@ -59,12 +63,13 @@ async function rotate(tx: Context, tokenHash: string): Promise<SignedIn | undefi
     await endLogins(tx, login.userId, login.id);
     return undefined;
   }
-  // Every unused token is spent, so a second reply within the grace cannot start a rival chain.
+  // Every other token is spent, so a second reply cannot start a rival chain. This one lives on
+  // until the reply is known to have arrived: see `authenticate`.
   await tx.db
     .update(refreshTokens)
     .set({ usedAt: now })
-    .where(and(eq(refreshTokens.loginId, login.id), isNull(refreshTokens.usedAt)));
-  return issueTokens(tx, login);
+    .where(and(eq(refreshTokens.loginId, login.id), isNull(refreshTokens.usedAt), not(thisToken)));
+  return issueTokens(tx, login, tokenHash);
 }
 
 export async function refreshLogin(ctx: Context, refreshToken: string): Promise<SignedIn> {

@@ -84,15 +84,34 @@ describe('tokens', () => {
     expect((await refresh(repeated)).status).toBe(200);
   });
 
+  test('a lost reply signs nobody out, however long the phone then stays offline', async () => {
+    const first = await signIn('tunnel@example.com');
+    for (let lost = 0; lost < 2; lost++) {
+      await refresh(first);
+      await market.advance(DAY_MS);
+    }
+    expect(await statusOfMe((await refresh(first)).body)).toBe(200);
+  });
+
   test('a token reused after the grace ends that sign-in and no other', async () => {
     const first = await signIn('reuse@example.com');
     const otherPhone = await signIn('reuse@example.com');
     const { body: second } = await refresh(first);
+    expect(await statusOfMe(second)).toBe(200);
     await market.advance(REFRESH_GRACE_MS + 1);
     expect((await refresh(first)).status).toBe(401);
     expect((await refresh(second)).status).toBe(401);
     expect(await statusOfMe(second)).toBe(401);
     expect(await statusOfMe(otherPhone)).toBe(200);
+  });
+
+  test('a token that another party used first is found out at the next refresh', async () => {
+    const first = await signIn('copied@example.com');
+    const { body: owners } = await refresh(first);
+    const { body: others } = await refresh(first);
+    await market.advance(REFRESH_GRACE_MS + 1);
+    expect((await refresh(owners)).status).toBe(401);
+    expect(await statusOfMe(others)).toBe(401);
   });
 
   test('two replies within the grace cannot both live on', async () => {
