@@ -61,6 +61,12 @@ const damages = [
       values ('${opening.id}', '${buyer.id}', 100, 'cash', 'succeeded', now())`,
     opening.id,
   ],
+  [
+    'refund has one debit',
+    `insert into refunds (id, provider_refund_id, provider_payment_id, payment_id, amount_paise,
+      created_at) values ('${opening.id}', 'rfnd_1', 'pay_1', '${opening.id}', 100, now())`,
+    opening.id,
+  ],
   ['number and balance', `update ledger_entries set balance_paise = balance_paise + 1`, entry.id],
   ['less its settlements', `delete from open_items`, entry.id],
   ['never both', `update open_items set open_paise = -1 where entry_no = 1`, buyer.id],

@@ -42,6 +42,16 @@ export const auditRules: Record<string, string> = {
     full join (select * from ledger_entries where kind = 'payment') as entry on ref_id = paid.id
     where (paid.buyer_id, amount_paise) is distinct from (entry.buyer_id, credit_paise)`,
 
+  'a posted refund has one debit, and no other refund has one': `
+    select coalesce(refund.id, entry.id) as id
+    from (
+      select refunds.id, buyer_id, refunds.amount_paise
+      from refunds left join payments on payments.id = payment_id where payment_id is not null
+    ) as refund
+      full join (select * from ledger_entries where kind = 'adjustment' and ref_id is not null) as entry
+        on ref_id = refund.id
+    where (refund.buyer_id, amount_paise) is distinct from (entry.buyer_id, debit_paise)`,
+
   "a ledger entry's number and balance follow from the entries before it": `
     select id from (
       select *, row_number() over history as place, sum(debit_paise - credit_paise) over history as total

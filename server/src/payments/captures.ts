@@ -3,8 +3,9 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import { paymentReviews, payments, type PaymentRow } from '../db/schema/payments';
 import { publish } from '../live/events';
-import { creditPayment, isCredited, paymentsChanged, postWaitingRefunds } from './outcomes';
+import { creditPayment, isCredited, paymentsChanged } from './outcomes';
 import { CURRENCY, type Attempt } from './razorpay';
+import { postWaitingRefunds } from './refunds';
 
 // Everything here takes a payment that `lockPayment` returned.
 

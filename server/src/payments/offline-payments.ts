@@ -9,7 +9,8 @@ import { requireBuyer } from '../ledger/balance';
 import { creditPayment } from './outcomes';
 import { recordReview } from './reviews';
 
-const PROVIDER_PAYMENT_ID = /^pay_[A-Za-z0-9]{8,}$/;
+/** Among other words too, and in any letter case: a phone's keyboard makes it `Pay_…`. */
+const PROVIDER_PAYMENT_ID = /(?<=^|[\s:#(])pay_[a-z\d]{8,}/i;
 
 /** Equal for `UTR 1234-56` and `utr123456`. */
 function referenceKeyOf(reference: string): string {
@@ -46,7 +47,10 @@ async function findReviewId(tx: Context, buyerId: string, providerPaymentId: str
     .from(paymentReviews)
     .innerJoin(payments, eq(payments.id, paymentReviews.paymentId))
     .where(
-      and(eq(paymentReviews.providerPaymentId, providerPaymentId), eq(payments.buyerId, buyerId)),
+      and(
+        sql`lower(${paymentReviews.providerPaymentId}) = lower(${providerPaymentId})`,
+        eq(payments.buyerId, buyerId),
+      ),
     );
   if (review) return review.id;
   throw conflict(
@@ -64,8 +68,9 @@ export async function recordPayment(
   { amountPaise, method, reference = null, allowRepeat }: OfflinePaymentInput,
 ): Promise<string> {
   await requireBuyer(tx, buyerId);
-  if (reference && PROVIDER_PAYMENT_ID.test(reference)) {
-    return recordReview(tx, admin, await findReviewId(tx, buyerId, reference), amountPaise);
+  const providerPaymentId = reference?.match(PROVIDER_PAYMENT_ID)?.[0];
+  if (providerPaymentId) {
+    return recordReview(tx, admin, await findReviewId(tx, buyerId, providerPaymentId), amountPaise);
   }
   const referenceKey = referenceKeyOf(reference ?? '') || null;
   if (referenceKey && !allowRepeat) await refuseRepeat(tx, referenceKey);

@@ -1,9 +1,9 @@
 import type { PaymentFailure } from '@fruit-auction/contract';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import { lockBuyers } from '../accounts/buyer-lock';
 import type { Context } from '../context';
 import { only } from '../db/database';
-import { payments, refunds, type PaymentRow } from '../db/schema/payments';
+import { payments, type PaymentRow } from '../db/schema/payments';
 import { postEntries } from '../ledger/post-entries';
 import { refreshAudience, refreshUser, type LiveEvent } from '../live/events';
 import { notify } from '../notices/notify';
@@ -66,36 +66,6 @@ export async function creditPayment(tx: Context, received: Received, authorId?: 
     paymentsChanged(buyerId),
   );
   return payment;
-}
-
-/** Debits each refund of this credited payment that is not in the ledger yet. */
-export async function postWaitingRefunds(tx: Context, payment: PaymentRow): Promise<void> {
-  const { id: paymentId, buyerId, providerPaymentId } = payment;
-  const waiting = await tx.db
-    .update(refunds)
-    .set({ paymentId })
-    .where(and(eq(refunds.providerPaymentId, providerPaymentId ?? ''), isNull(refunds.paymentId)))
-    .returning();
-  for (const { id, amountPaise } of waiting) {
-    await postEntries(tx, [
-      {
-        buyerId,
-        kind: 'adjustment',
-        refId: id,
-        changePaise: amountPaise,
-        reason: `Refund of ${providerPaymentId}`,
-        refundsPaymentId: paymentId,
-      },
-    ]);
-    const refundedPaise = sql`refunded_paise + ${amountPaise}`;
-    const status = sql`case when ${refundedPaise} >= amount_paise then 'refunded' else status end`;
-    await tx.db.update(payments).set({ refundedPaise, status }).where(eq(payments.id, paymentId));
-    await notify(
-      tx,
-      [{ userId: buyerId, kind: 'refunded', paymentId, amountPaise }],
-      paymentsChanged(buyerId),
-    );
-  }
 }
 
 /** Only an unfinished payment can fail. Takes one that `lockPayment` returned. */

@@ -93,7 +93,37 @@ describe('an overdue webhook', () => {
   });
 });
 
+test.each([
+  ['with a capital', (id) => id.replace('p', 'P')],
+  ['in capitals', (id) => id.toUpperCase()],
+  ['among words', (id) => `Razorpay ID: ${id}.`],
+])("a provider's id typed %s on the Record payment form credits once", async (_how, typed) => {
+  const { buyer, attempt } = await started();
+  const captured = attempt();
+  const withheld = provider.capture(captured);
+  await after(WEBHOOK_OVERDUE_MS);
+  const body = { amountPaise: 5_000_00, method: 'bank', reference: typed(captured.id) };
+  await admin.post(`/buyers/${buyer.id}/payments`, body);
+  await deliver(withheld);
+  expect(await changesOf(buyer)).toEqual([20_705_00, -5_000_00]);
+});
+
 describe('a capture that does not match', () => {
+  test('in currency is refunded at the rate at which it was recorded', async () => {
+    const { buyer, attempt, current } = await started();
+    const captured = attempt({ currency: 'USD', amount: 60_00 });
+    await deliver(provider.capture(captured));
+    await deliver(provider.refund(captured.id, 20_00).events);
+    await record((await reviewsOf(buyer))[0], 5_000_00);
+    await deliver(provider.refund(captured.id).events);
+    expect(await changesOf(buyer)).toEqual([20_705_00, -5_000_00, 1_666_67, 3_333_33]);
+    expect(await current()).toMatchObject({
+      status: 'refunded',
+      refundedPaise: 5_000_00,
+      refunds: expect.arrayContaining([expect.objectContaining({ amountPaise: 1_666_67 })]),
+    });
+  });
+
   test('in amount credits nothing until an admin records what was taken', async () => {
     const { buyer, attempt, current } = await started();
     const events = provider.capture(attempt({ amount: 2_500_00 }));

@@ -6,8 +6,9 @@ import { inTransaction, type Context } from '../context';
 import { payments, refunds } from '../db/schema/payments';
 import { Refusal } from '../http/errors';
 import { creditCapture, findCredited, mismatchOf, openReview } from './captures';
-import { failPayment, lockPayment, postWaitingRefunds } from './outcomes';
+import { failPayment, lockPayment } from './outcomes';
 import { attempt, order, refund, wasCaptured, type Attempt, type Refund } from './razorpay';
+import { postWaitingRefunds } from './refunds';
 
 export const SIGNATURE_HEADER = 'x-razorpay-signature';
 

@@ -1,0 +1,57 @@
+import { and, eq, isNull, ne } from 'drizzle-orm';
+import type { Context } from '../context';
+import { paymentReviews, payments, refunds, type PaymentRow } from '../db/schema/payments';
+import { postEntries } from '../ledger/post-entries';
+import { notify } from '../notices/notify';
+import { paymentsChanged } from './outcomes';
+import { CURRENCY } from './razorpay';
+
+/** A refund is in its capture's currency, and goes back at the rate at which that was recorded. */
+async function inPaise({ db }: Context, payment: PaymentRow, amount: number): Promise<number> {
+  const [foreign] = await db
+    .select()
+    .from(paymentReviews)
+    .where(
+      and(
+        eq(paymentReviews.providerPaymentId, payment.providerPaymentId ?? ''),
+        ne(paymentReviews.currency, CURRENCY),
+      ),
+    );
+  if (!foreign) return amount;
+  // Rounded up and capped, so that refunds in parts end at exactly what was credited.
+  const sharePaise = Math.ceil((amount * payment.amountPaise) / foreign.capturedAmount);
+  return Math.max(1, Math.min(sharePaise, payment.amountPaise - payment.refundedPaise));
+}
+
+/** Debits each refund of this credited payment that is not in the ledger yet. Lock its buyer first. */
+export async function postWaitingRefunds(tx: Context, payment: PaymentRow): Promise<void> {
+  const { id: paymentId, buyerId, providerPaymentId } = payment;
+  const waiting = await tx.db
+    .select()
+    .from(refunds)
+    .where(and(eq(refunds.providerPaymentId, providerPaymentId ?? ''), isNull(refunds.paymentId)))
+    .orderBy(refunds.createdAt);
+  let { refundedPaise } = payment;
+  for (const refund of waiting) {
+    const amountPaise = await inPaise(tx, { ...payment, refundedPaise }, refund.amountPaise);
+    refundedPaise += amountPaise;
+    const status = refundedPaise >= payment.amountPaise ? 'refunded' : 'succeeded';
+    await tx.db.update(refunds).set({ paymentId, amountPaise }).where(eq(refunds.id, refund.id));
+    await tx.db.update(payments).set({ refundedPaise, status }).where(eq(payments.id, paymentId));
+    await postEntries(tx, [
+      {
+        buyerId,
+        kind: 'adjustment',
+        refId: refund.id,
+        changePaise: amountPaise,
+        reason: `Refund of ${providerPaymentId}`,
+        refundsPaymentId: paymentId,
+      },
+    ]);
+    await notify(
+      tx,
+      [{ userId: buyerId, kind: 'refunded', paymentId, amountPaise }],
+      paymentsChanged(buyerId),
+    );
+  }
+}
