@@ -4,6 +4,8 @@ export const limits = {
   amountPaise: 1000_00_00_000_00,
   crates: 1_00_000,
   netWeightKg: 10_00_000,
+  /** A price per kg divides by the weight. */
+  leastNetWeightKg: 0.1,
   nameLength: 120,
   noteLength: 1000,
   photosPerLot: 6,
@@ -11,6 +13,7 @@ export const limits = {
   pageSize: 200,
   cursorLength: 400,
   bodyBytes: 64 * 1024,
+  requestMs: 5 * 60_000,
   frameBytes: 4 * 1024,
   framesPerSecond: 500,
   subscriptionsPerSocket: 300,

@@ -18,6 +18,7 @@ import { catalogueSubject } from './catalogue/routes';
 import type { Context } from './context';
 import type { Database } from './db/database';
 import { exploreSubject } from './explore/routes';
+import { treatBlankAsAbsent } from './http/blank-input';
 import { replyWithError } from './http/errors';
 import { systemSubject } from './http/system-routes';
 import { serveWebApp } from './http/web-app';
@@ -56,12 +57,14 @@ export async function buildApp(
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     bodyLimit: limits.bodyBytes,
+    requestTimeout: limits.requestMs,
     trustProxy: (_address, hop) => hop < ctx.config.trustedProxies,
     frameworkErrors: replyWithError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
+  treatBlankAsAbsent(app);
   await app.register(fastifyHelmet, securityHeaders);
   // Any origin may call: the credential is a bearer token, which a browser never adds by itself.
   await app.register(fastifyCors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });

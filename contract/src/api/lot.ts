@@ -13,7 +13,7 @@ export const lotInput = z.object({
   /** Of the whole lot, to the gram. */
   netWeightKg: z
     .number()
-    .min(0.001)
+    .min(limits.leastNetWeightKg)
     .max(limits.netWeightKg)
     .refine((kg) => Number(kg.toFixed(3)) === kg, flag('too_many_decimals')),
   startPricePaise: pricePaise,

@@ -1,3 +1,4 @@
+import { limits } from '@fruit-auction/contract';
 import { afterAll, describe, expect, test } from 'vitest';
 import { openMarket } from '../../test/market';
 
@@ -133,4 +134,15 @@ describe('spelling', () => {
       'McVerna',
     );
   });
+});
+
+test('the dearest and lightest lot that can be listed leaves Explore working', async () => {
+  const lister = await market.operator();
+  const { id } = await market.lot({ fruit: 'Saffron' });
+  const dearest = { crates: limits.crates, startPricePaise: limits.pricePerCratePaise };
+  for (const netWeightKg of [0.1, 0.001]) {
+    await lister.send('PATCH', `/lots/${id}`, { ...dearest, netWeightKg });
+  }
+  const { cells } = await lister.get('/explore/grid?fruit=Saffron');
+  expect(cells).toMatchObject([{ lowestPaisePerKg: 1e15 }]);
 });
