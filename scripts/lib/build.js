@@ -37,7 +37,10 @@ export async function ensureWebBuild() {
 }
 
 /** Bundles `contract` in, because an installed package gets no workspaces. */
-export async function bundleServer() {
+export async function ensureServerBundle() {
+  const sources = ['server/src', 'contract', 'package-lock.json'];
+  const { isFresh, markFresh } = freshness('server/dist/.built-from', sources);
+  if (isFresh) return;
   const { build } = await import('esbuild');
   const manifest = JSON.parse(await readFile(inRoot('package.json'), 'utf8'));
   await rm(inRoot('server/dist'), { recursive: true, force: true });
@@ -51,10 +54,11 @@ export async function bundleServer() {
     format: 'esm',
     target: 'node20',
   });
+  markFresh();
 }
 
 export async function buildAll() {
   await ensureDependencies();
   await ensureWebBuild();
-  await bundleServer();
+  await ensureServerBundle();
 }

@@ -28,6 +28,18 @@ program
     (await import('./commands/create-admin')).addAdmin(identifier, name),
   );
 
+program
+  .command('audit')
+  .description("check a market's bids, purchases, ledger and photos, and name the rows at fault")
+  .action(async () => (await import('./commands/audit')).runAudit());
+
+program
+  .command('sandbox')
+  .description('run a stand-in for the payment provider on loopback, to rehearse real mode')
+  .option('--port <port>', 'where the sandbox listens', '4100')
+  .option('--server <url>', 'the server that gets its webhooks', 'http://127.0.0.1:4000')
+  .action(async (options) => (await import('./commands/sandbox')).runSandbox(options));
+
 await program.parseAsync().catch((error: unknown) => {
   if (!(error instanceof StartupError || error instanceof Refusal)) throw error;
   console.error(error.message);

@@ -13,7 +13,7 @@ export interface Finding {
   ids: string[];
 }
 
-type Store = Pick<Context, 'db' | 'config'>;
+type Store = Pick<Context, 'db'> & { config: Pick<Context['config'], 'photoDir'> };
 
 async function imagesWithoutFiles(store: Store): Promise<string[]> {
   const missing: string[][] = [];

@@ -6,11 +6,11 @@ import { StartupError } from '../config/startup-error';
 const SHUTDOWN_LIMIT_MS = 20_000;
 
 /** Fails before any slow work is done. Returns the port, which the system chooses when given 0. */
-export async function checkPort(host: string, port: number) {
+export async function checkPort(host: string, port: number, setting = 'PORT') {
   const probe = createServer().listen(port, host);
   await once(probe, 'listening').catch(({ code }: NodeJS.ErrnoException) => {
     const reason = code === 'EADDRINUSE' ? 'is in use' : `cannot be opened (${code})`;
-    throw new StartupError(`Port ${port} on ${host} ${reason}. Set PORT to another.`);
+    throw new StartupError(`Port ${port} on ${host} ${reason}. Set ${setting} to another.`);
   });
   const address = probe.address() as AddressInfo;
   await once(probe.close(), 'close');

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
 
@@ -36,6 +36,9 @@ export const sharedSettings = {
   LOT_SECONDS: wholeNumber(1, 86_400).default(120),
   EXTENSION_SECONDS: wholeNumber(1, 3600).default(15),
 };
+
+export const photoDirOf = (settings: { DATA_DIR: string; PHOTO_DIR?: string }) =>
+  settings.PHOTO_DIR ?? join(settings.DATA_DIR, 'photos');
 
 const describeMissing = ({ input }: { input?: unknown }) =>
   input === undefined ? 'is not set' : undefined;

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 export const renditions = ['full', 'gallery', 'thumbnail'] as const;
 export type Rendition = (typeof renditions)[number];
 
-type Store = Pick<Context, 'config'>;
+type Store = { config: Pick<Context['config'], 'photoDir'> };
 
 export const FILE_NAME = new RegExp(`^[0-9a-f-]{36}-(${renditions.join('|')})\\.jpg$`);
 
