@@ -47,7 +47,7 @@ export type ServerFrame =
   | { type: 'ready'; serverTime: string }
   | { type: 'pong'; serverTime: string }
   | { type: 'ack'; requestId?: string; bid: Bid }
-  | ({ type: 'rejected'; requestId?: string } & Rejection)
+  | ({ type: 'rejected'; requestId?: string; lotId?: string } & Rejection)
   // Sent whatever the user's toggles; the `notice` frame beside it is the alert.
   | { type: 'outbid'; lotId: string; minimumPaise: number }
   | { type: 'notice'; notice: Notice }

@@ -45,7 +45,10 @@ export async function beat(ctx: Context): Promise<void> {
   });
 }
 
-export const heartbeatJob: Job = { name: 'heartbeat', everyMs: 1_000, run: beat };
+/** A server that is turning sockets away takes no bids from the app, so it does not vouch for any. */
+export function heartbeatJob(admitsSockets: () => boolean): Job {
+  return { name: 'heartbeat', everyMs: 1_000, run: async (ctx) => admitsSockets() && beat(ctx) };
+}
 
 /** The time to decide by, given the heartbeat as read after locking. Use under `decideAfterOutages`. */
 export function decisionTime(tx: Context, beatAtMs: number | null): Date {

@@ -10,7 +10,6 @@ import { closingJob } from './closing';
 import { readCredit } from './credit';
 import { closeLotNow, startLot, withdrawLot } from './lot-control';
 import { readMyBids } from './my-bids';
-import { heartbeatJob } from './outage';
 
 const statusByCode: Record<string, number> = {
   not_a_buyer: 403,
@@ -56,5 +55,5 @@ export const auctionSubject = (bidTaker: BidTaker): Subject => ({
     serve(auctionRoutes.myBids, ({ actor }) => readMyBids(ctx, actor));
     serve(auctionRoutes.credit, ({ actor }) => readCredit(ctx, actor.id));
   },
-  jobs: [heartbeatJob, closingJob],
+  jobs: [closingJob],
 });

@@ -102,6 +102,7 @@ export class Conversation {
         }
         return peer.send({
           type: 'rejected',
+          lotId: frame.lotId,
           code: 'too_many_subscriptions',
           message: `a socket can follow at most ${limits.subscriptionsPerSocket} lots`,
         });

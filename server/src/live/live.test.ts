@@ -4,7 +4,9 @@ import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { openMarket } from '../../test/market';
 import { openSocket } from '../../test/socket';
+import { buildApp } from '../app';
 import { users } from '../db/schema/accounts';
+import { heartbeat } from '../db/schema/auction';
 import { publish, refreshUser } from './events';
 
 const market = await openMarket();
@@ -117,6 +119,7 @@ test('a bad frame is refused by name and the socket carries on', async () => {
   );
   socket.send({ type: 'sub', lotId: (await market.lot({ photos: 0 })).id });
   expect((await socket.next({ type: 'rejected' })).code).toBe('not_found');
+  await socket.subscribe(await market.lot());
 });
 
 test('more events than one notification holds all arrive, in order', async () => {
@@ -131,4 +134,18 @@ test('more events than one notification holds all arrive, in order', async () =>
   await publish(market.ctx, [...events, ...refreshUser(buyer.id, 'admin')]);
   await socket.next({ topic: 'admin' });
   expect(socket.frames.filter((frame) => frame.type === 'joined')).toEqual(frames);
+});
+
+test('a server that has lost its listener writes no heartbeat, so that its lots get their time back', async () => {
+  let listener;
+  const { app, jobs } = await buildApp(market.ctx, {
+    listen: async (_channel, given) => void (listener = given),
+  });
+  const beatAfter = async (connected) => {
+    listener.onConnection(connected);
+    await jobs.find(({ name }) => name === 'heartbeat').run(market.ctx);
+    return (await market.ctx.db.select().from(heartbeat))[0].beatAt;
+  };
+  expect([await beatAfter(false), await beatAfter(true)]).toEqual([null, market.ctx.clock.now()]);
+  await app.close();
 });

@@ -1,6 +1,7 @@
 import fastifyWebsocket from '@fastify/websocket';
 import { limits, LIVE_PATH } from '@fruit-auction/contract';
 import type { BidTaker } from '../auction/bid-queue';
+import { heartbeatJob } from '../auction/outage';
 import type { Database } from '../db/database';
 import type { Subject } from '../subject';
 import { Conversation } from './conversation';
@@ -12,9 +13,9 @@ const INSPECT_EVERY_MS = 1_000;
 /** A phone that has lost its signal never answers a close, and must not hold up a shutdown. */
 const CLOSE_TIMEOUT_MS = 2_000;
 
-export const liveSubject = (bidTaker: BidTaker, database: Pick<Database, 'listen'>): Subject => ({
-  async routes(app, ctx) {
-    const hub = new Hub();
+export function liveSubject(bidTaker: BidTaker, database: Pick<Database, 'listen'>): Subject {
+  const hub = new Hub();
+  const routes: Subject['routes'] = async (app, ctx) => {
     await database.listen(EVENTS_CHANNEL, hub);
     const services = { ctx, hub, bidTaker, snapshots: new Snapshots(ctx, hub.feeds) };
     const conversations = new Set<Conversation>();
@@ -32,5 +33,6 @@ export const liveSubject = (bidTaker: BidTaker, database: Pick<Database, 'listen
       conversations.add(conversation);
       socket.on('close', () => conversations.delete(conversation));
     });
-  },
-});
+  };
+  return { routes, jobs: [heartbeatJob(() => hub.hearing)] };
+}

@@ -5,7 +5,7 @@ import { lotFrame } from '../auction/lot-frame';
 import { shownToBuyers } from '../catalogue/lot-view';
 import type { Actor, Context } from '../context';
 import { uuidArray } from '../db/database';
-import { lots, sessions } from '../db/schema/catalogue';
+import { lots } from '../db/schema/catalogue';
 import { notFound } from '../http/errors';
 import type { LotFeeds } from './lot-feeds';
 import type { Peer } from './peer';
@@ -49,7 +49,6 @@ export class Snapshots {
     const rows = await this.ctx.db
       .select({ lot: lots, shown: sql<boolean>`${shownToBuyers}` })
       .from(lots)
-      .innerJoin(sessions, sql`${sessions.id} = ${lots.sessionId}`)
       .where(sql`${lots.id} = any(${uuidArray(new Set(batch.map(({ lotId }) => lotId)))})`);
     const rowsById = new Map(rows.map((row) => [row.lot.id, row]));
     for (const { lotId, peer, actor } of batch) {
@@ -58,7 +57,7 @@ export class Snapshots {
         peer.send(lotFrame('subscribed', row.lot));
       } else {
         this.feeds.unwatch(lotId, peer);
-        peer.send({ type: 'rejected', ...notFound('lot').body });
+        peer.send({ type: 'rejected', lotId, ...notFound('lot').body });
       }
     }
   }
