@@ -13,9 +13,9 @@ export const bidRefusalTexts = {
   outbid: 'outbid, new minimum {{minimum}}',
   credit_limit: 'credit limit reached, pay to continue',
 } as const;
-export type BidRefusalReason = keyof typeof bidRefusalTexts;
+type BidRefusalReason = keyof typeof bidRefusalTexts;
 
-export interface LotPricing {
+interface LotPricing {
   startPricePaise: number;
   minIncrementPaise: number;
   /** The high bid. */
@@ -52,7 +52,7 @@ export interface BidRefusal {
   outstandingPaise?: number;
 }
 
-export type BidDecision =
+type BidDecision =
   { accepted: true; creditLeftPaise: number } | { accepted: false; refusal: BidRefusal };
 
 export function minimumBidPaise(lot: LotPricing): number {

@@ -34,7 +34,6 @@ export const entryKinds = ['purchase', 'payment', 'adjustment'] as const;
 export type EntryKind = (typeof entryKinds)[number];
 
 export const paymentMethods = ['online', 'cash', 'bank'] as const;
-export type PaymentMethod = (typeof paymentMethods)[number];
 
 export const paymentStatuses = ['initiated', 'succeeded', 'failed', 'refunded'] as const;
 export type PaymentStatus = (typeof paymentStatuses)[number];

@@ -27,6 +27,11 @@ export function addDays(day: string, days: number): string {
   return istDay(fromIst(day).getTime() + days * DAY_MS);
 }
 
+/** The instant at which an IST day is over. */
+export function endOfDay(day: string): Date {
+  return fromIst(addDays(day, 1));
+}
+
 /** The calendar year in which the instant's financial year began, on 1 April. */
 export function financialYear(instant: Instant): number {
   const day = istDay(instant);

@@ -18,21 +18,19 @@ export const clientFrame = z.discriminatedUnion('type', [
 export type ClientFrame = z.output<typeof clientFrame>;
 
 /** What a `refresh` frame can mark as stale. The app's query keys start with these. */
-export const refreshTopics = [
-  'account',
-  'market',
-  'catalogue',
-  'explore',
-  'myBids',
-  'credit',
-  'purchases',
-  'dispatch',
-  'ledger',
-  'payments',
-  'notices',
-  'admin',
-] as const;
-export type RefreshTopic = (typeof refreshTopics)[number];
+export type RefreshTopic =
+  | 'account'
+  | 'market'
+  | 'catalogue'
+  | 'explore'
+  | 'myBids'
+  | 'credit'
+  | 'purchases'
+  | 'dispatch'
+  | 'ledger'
+  | 'payments'
+  | 'notices'
+  | 'admin';
 
 /** Each carries the lot's whole state, so a skipped frame loses nothing. */
 export type LotFrame = { type: 'bid' | 'lot_status' | 'subscribed'; lotId: string } & LotState;

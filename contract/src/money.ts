@@ -23,7 +23,7 @@ export function parseRupees(typed: string): Parsed {
   return parseScaled(bare, 2);
 }
 
-export interface Invoice {
+interface Invoice {
   amountPaise: number;
   feePaise: number;
   totalPaise: number;

@@ -7,6 +7,9 @@ export interface Clock {
   synchronise?(): Promise<void>;
 }
 
+/** Below zero, `ms` reaches into the past. */
+export const fromNow = (clock: Clock, ms: number) => new Date(clock.now().getTime() + ms);
+
 /** Two servers' readings of the database's clock differ by far less than this. */
 export const CLOCK_TOLERANCE_MS = 250;
 

@@ -10,7 +10,7 @@ export const creditLimitPaise = z.int().min(0).max(limits.amountPaise);
 const contact = { id: z.string(), phone: z.string().nullable(), email: z.string().nullable() };
 
 /** A buyer as an admin sees them. */
-export const buyerAccount = profile.extend({
+const buyerAccount = profile.extend({
   ...contact,
   status: z.enum(buyerStatuses),
   creditLimitPaise: z.number(),
@@ -19,19 +19,19 @@ export const buyerAccount = profile.extend({
 });
 export type BuyerAccount = z.output<typeof buyerAccount>;
 
-export const buyerSearch = pageQuery.extend({
+const buyerSearch = pageQuery.extend({
   q: searchText.optional(),
   status: z.enum(buyerStatuses).optional(),
 });
 export type BuyerSearch = z.output<typeof buyerSearch>;
 
-export const buyerChange = z.object({
+const buyerChange = z.object({
   status: z.enum(buyerStatuses).optional(),
   creditLimitPaise: creditLimitPaise.optional(),
 });
 export type BuyerChange = z.output<typeof buyerChange>;
 
-export const operatorAccount = z.object({
+const operatorAccount = z.object({
   ...contact,
   name: z.string(),
   mandiId: z.string(),
@@ -42,13 +42,13 @@ export type OperatorAccount = z.output<typeof operatorAccount>;
 export const operatorInput = z.object({ name: nameText, identifier: nameText, mandiId: uuid });
 export type OperatorInput = z.output<typeof operatorInput>;
 
-export const operatorChange = operatorInput
+const operatorChange = operatorInput
   .omit({ identifier: true })
   .extend({ active: z.boolean() })
   .partial();
 export type OperatorChange = z.output<typeof operatorChange>;
 
-export const staffAction = z.object({
+const staffAction = z.object({
   id: z.string(),
   action: z.string(),
   actorName: z.string(),
@@ -60,7 +60,7 @@ export const staffAction = z.object({
 });
 export type StaffAction = z.output<typeof staffAction>;
 
-export const staffActionSearch = pageQuery.extend({ subjectId: uuid.optional() });
+const staffActionSearch = pageQuery.extend({ subjectId: uuid.optional() });
 export type StaffActionSearch = z.output<typeof staffActionSearch>;
 
 export const adminRoutes = defineRoutes({

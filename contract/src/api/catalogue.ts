@@ -30,7 +30,7 @@ export const session = z.object({
 });
 export type Session = z.output<typeof session>;
 
-export const catalogueFilter = z.object({
+const catalogueFilter = z.object({
   mandiId: commaList(uuid, 100).optional(),
   fruit: fruitName.optional(),
 });
@@ -47,7 +47,7 @@ export const sessionLotQuery = pageQuery.extend({
   status: commaList(z.enum(lotStatuses)).optional(),
 });
 
-export const catalogueOverview = z.object({
+const catalogueOverview = z.object({
   liveSessionCount: z.number(),
   scheduledSessionCount: z.number(),
   liveLotCount: z.number(),

@@ -35,7 +35,7 @@ export function lotPaisePerKg(lot: Priced): number {
   return paisePerKg((lot.pricePerCratePaise ?? lot.startPricePaise) * lot.crates, lot.netWeightKg);
 }
 
-export const lotFilters = z.object({
+const lotFilters = z.object({
   fruit: fruitName.optional(),
   variety: nameText.optional(),
   mandiId: commaList(uuid).optional(),
@@ -47,7 +47,7 @@ export type LotFilters = z.output<typeof lotFilters>;
 export const offerFilters = lotFilters.extend({ status: z.enum(offerStatuses).optional() });
 export type OfferFilters = z.output<typeof offerFilters>;
 
-export const offerQuery = offerFilters.extend({
+const offerQuery = offerFilters.extend({
   ...pageQuery.shape,
   sort: z.enum(offerSorts).default('soonest'),
 });
@@ -55,10 +55,10 @@ export type OfferQuery = z.output<typeof offerQuery>;
 
 const offerCounts = z.object({ lots: z.number(), liveLots: z.number() });
 
-export const fruitOnOffer = offerCounts.extend({ fruit: z.string() });
+const fruitOnOffer = offerCounts.extend({ fruit: z.string() });
 export type FruitOnOffer = z.output<typeof fruitOnOffer>;
 
-export const gridCell = offerCounts.extend({
+const gridCell = offerCounts.extend({
   grade: z.enum(tradedGrades),
   size: z.enum(sizes),
   crates: z.number(),
@@ -68,7 +68,7 @@ export const gridCell = offerCounts.extend({
 export type GridCell = z.output<typeof gridCell>;
 
 /** What sold lots fetched. `price` is null below `MIN_SALES_FOR_PRICE`. */
-export const salesSummary = z.object({
+const salesSummary = z.object({
   sales: z.number(),
   price: z
     .object({ paisePerKg: z.number(), lowPaisePerKg: z.number(), highPaisePerKg: z.number() })
@@ -91,7 +91,7 @@ export const gradePrices = salesSummary.extend({
 });
 export type GradePrices = z.output<typeof gradePrices>;
 
-export const priceHistory = z.object({
+const priceHistory = z.object({
   /** Days in IST, both included. */
   from: z.string(),
   to: z.string(),

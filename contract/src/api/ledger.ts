@@ -3,7 +3,7 @@ import { entryKinds, paymentMethods } from '../enums';
 import { amountPaise, idParams, noteText, pageOf, pageQuery } from '../fields';
 import { defineRoutes } from '../route';
 
-export const ledgerEntry = z.object({
+const ledgerEntry = z.object({
   id: z.string(),
   kind: z.enum(entryKinds),
   refId: z.string().nullable(),
@@ -26,10 +26,10 @@ export const ledgerEntry = z.object({
 });
 export type LedgerEntry = z.output<typeof ledgerEntry>;
 
-export const ledgerSearch = pageQuery.extend({ kind: z.enum(entryKinds).optional() });
+const ledgerSearch = pageQuery.extend({ kind: z.enum(entryKinds).optional() });
 export type LedgerSearch = z.output<typeof ledgerSearch>;
 
-export const ledgerPage = pageOf(ledgerEntry).extend({
+const ledgerPage = pageOf(ledgerEntry).extend({
   /** Below zero, it is an advance. */
   outstandingPaise: z.number(),
   creditLimitPaise: z.number(),

@@ -38,7 +38,7 @@ export const lotImage = z.object({
 export type LotImage = z.output<typeof lotImage>;
 
 /** The part of a lot that bidding changes. Of two copies, the one with the higher `seq` is true. */
-export const lotState = z.object({
+const lotState = z.object({
   seq: z.number(),
   status: z.enum(lotStatuses),
   endsAt: z.string().nullable(),

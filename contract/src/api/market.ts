@@ -16,7 +16,7 @@ export type Mandi = z.output<typeof mandi>;
 export const mandiSummary = mandi.pick({ id: true, name: true, city: true });
 
 /** The business that runs the auctions and issues the bills. */
-export const marketDetails = z.object({
+const marketDetails = z.object({
   name: z.string(),
   address: z.string().nullable(),
   gstNo: z.string().nullable(),

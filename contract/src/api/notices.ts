@@ -21,7 +21,7 @@ export const alertGroupOf = {
 export type NoticeKind = keyof typeof alertGroupOf;
 export const noticeKinds = Object.keys(alertGroupOf) as [NoticeKind, ...NoticeKind[]];
 
-export const noticeSubject = z.object({
+const noticeSubject = z.object({
   lotId: z.string().optional(),
   /** Variety and fruit, with `lotNo`: enough to name the lot without fetching it. */
   lotTitle: z.string().optional(),

@@ -27,12 +27,12 @@ export const paymentRefusalTexts = {
   payment_too_large: 'maximum {{maximum}}, the outstanding balance',
 } as const;
 
-export interface PaymentBounds {
+interface PaymentBounds {
   minimumPaise: number;
   maximumPaise: number;
 }
 
-export interface PaymentRefusal extends PaymentBounds {
+interface PaymentRefusal extends PaymentBounds {
   code: keyof typeof paymentRefusalTexts;
   message: string;
 }
@@ -77,7 +77,7 @@ export const paymentFailures = [
 ] as const;
 export type PaymentFailure = (typeof paymentFailures)[number];
 
-export const paymentInput = z.object({ amountPaise, purchaseId: uuid.optional() });
+const paymentInput = z.object({ amountPaise, purchaseId: uuid.optional() });
 export type PaymentInput = z.output<typeof paymentInput>;
 
 export const payment = z.object({
@@ -105,7 +105,7 @@ export const payment = z.object({
 });
 export type Payment = z.output<typeof payment>;
 
-export const paymentDetail = payment.extend({
+const paymentDetail = payment.extend({
   /** The page that opens the provider's sheet, for an online payment. */
   checkoutUrl: z.string().nullable(),
   /** The purchases that this payment pays at present, oldest first. */
@@ -123,7 +123,7 @@ export const paymentDetail = payment.extend({
 });
 export type PaymentDetail = z.output<typeof paymentDetail>;
 
-export const paymentSearch = pageQuery.extend({ status: z.enum(paymentStatuses).optional() });
+const paymentSearch = pageQuery.extend({ status: z.enum(paymentStatuses).optional() });
 export type PaymentSearch = z.output<typeof paymentSearch>;
 
 export const offlineMethods = ['cash', 'bank'] as const;
@@ -140,7 +140,7 @@ export const reviewReasons = ['webhook_missing', 'amount_mismatch', 'currency_mi
 export type ReviewReason = (typeof reviewReasons)[number];
 
 /** Money that the provider captured and the ledger does not have. */
-export const paymentReview = z.object({
+const paymentReview = z.object({
   id: z.string(),
   reason: z.enum(reviewReasons),
   paymentId: z.string(),

@@ -25,7 +25,7 @@ export const photoRefusalTexts = {
 } as const;
 export type PhotoRefusalCode = keyof typeof photoRefusalTexts;
 
-export const photoUpload = z.object({
+const photoUpload = z.object({
   /** The new photo's id, for a client that must recognise it before the reply arrives. */
   imageId: uuid.optional(),
   label: z.enum(photoLabels).optional(),

@@ -67,7 +67,7 @@ export const purchase = z.object({
 });
 export type Purchase = z.output<typeof purchase>;
 
-export const appliedCredit = z.object({
+const appliedCredit = z.object({
   appliedAt: z.string(),
   /** Below zero where a refund took it back. */
   amountPaise: z.number(),
@@ -78,7 +78,7 @@ export const appliedCredit = z.object({
 });
 export type AppliedCredit = z.output<typeof appliedCredit>;
 
-export const purchaseDetail = purchase.extend({
+const purchaseDetail = purchase.extend({
   lot,
   winningBid: z.object({ placedAt: z.string(), bidderCount: z.number() }),
   /** Oldest first. They add up to the total less what is due. */
@@ -100,7 +100,7 @@ const spend = z.object({
 });
 export type Spend = z.output<typeof spend>;
 
-export const purchaseTotals = spend.extend({ duePaise: z.number() });
+const purchaseTotals = spend.extend({ duePaise: z.number() });
 export type PurchaseTotals = z.output<typeof purchaseTotals>;
 
 const priceComparison = z.object({
@@ -113,7 +113,7 @@ const priceComparison = z.object({
 });
 export type PriceComparison = z.output<typeof priceComparison>;
 
-export const purchaseInsights = z.object({
+const purchaseInsights = z.object({
   /** Oldest first, `2027-01`, with the empty months between. */
   byMonth: z.array(spend.extend({ month: z.string() })),
   /** Largest first. */
@@ -137,12 +137,12 @@ export const dispatchInput = z.object({
 export type DispatchInput = z.output<typeof dispatchInput>;
 
 /** An operator sees the goods, and nothing of the buyer's account. */
-export const consignment = purchase
+const consignment = purchase
   .omit({ duePaise: true, payment: true })
   .extend({ buyerId: z.string(), businessName: z.string() });
 export type Consignment = z.output<typeof consignment>;
 
-export const awaitingBuyer = z.object({
+const awaitingBuyer = z.object({
   id: z.string(),
   businessName: z.string(),
   contactName: z.string(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { roles } from '../enums';
 import { defineRoutes } from '../route';
 
-export const serverInfo = z.object({
+const serverInfo = z.object({
   mode: z.enum(['demo', 'real']),
   lotSeconds: z.number(),
   extensionSeconds: z.number(),

@@ -1,5 +1,6 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
+import { fromNow } from '../clock';
 import type { Actor, Context } from '../context';
 import { logins, refreshTokens, users } from '../db/schema/accounts';
 import { unauthorised } from '../http/errors';
@@ -21,7 +22,7 @@ const signingKey = (ctx: Context) => Buffer.from(ctx.config.accounts.secret);
 export function signAccessToken(ctx: Context, loginId: string, replaces?: string): Promise<string> {
   return new SignJWT({ loginId, replaces } satisfies Claims)
     .setProtectedHeader({ alg: 'HS256' })
-    .setExpirationTime(new Date(ctx.clock.now().getTime() + ACCESS_TOKEN_MS))
+    .setExpirationTime(fromNow(ctx.clock, ACCESS_TOKEN_MS))
     .sign(signingKey(ctx));
 }
 

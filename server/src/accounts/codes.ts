@@ -1,6 +1,7 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { DAY_MS } from '@fruit-auction/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { fromNow } from '../clock';
 import type { Context } from '../context';
 import { signInCodes } from '../db/schema/accounts';
 import { Refusal } from '../http/errors';
@@ -60,7 +61,7 @@ export async function sendCode(ctx: Context, identifier: Identifier, address: st
   const fresh = {
     codeHash: hashCode(ctx, identifier, code),
     triesLeft: CODE_TRIES,
-    expiresAt: new Date(ctx.clock.now().getTime() + CODE_MS),
+    expiresAt: fromNow(ctx.clock, CODE_MS),
   };
   await ctx.db
     .insert(signInCodes)

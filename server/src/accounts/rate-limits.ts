@@ -4,7 +4,7 @@ import { only } from '../db/database';
 import { rateCounters } from '../db/schema/accounts';
 import { Refusal } from '../http/errors';
 
-export interface RateLimit {
+interface RateLimit {
   name: string;
   most: number;
   windowMs: number;

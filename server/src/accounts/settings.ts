@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { address, webAddress } from '../config/environment';
 
 export interface MailSettings {
   smtpUrl: string;
@@ -48,9 +49,9 @@ const headerLines = z
 
 const variables = z.object({
   AUTH_SECRET: z.string().min(32, 'must be at least 32 random characters'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
+  SMTP_URL: address('smtps', 'smtp').optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
-  SMS_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
+  SMS_URL: webAddress.optional(),
   SMS_BODY: z.string().optional(),
   SMS_HEADERS: headerLines,
   SMS_TEXT: z

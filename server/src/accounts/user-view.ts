@@ -1,8 +1,11 @@
 import type { User } from '@fruit-auction/contract';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { buyerProfiles, users } from '../db/schema/accounts';
 import { found } from '../http/errors';
+
+/** What is shown beside the things that a member of staff did. */
+export const staffNameSql = sql<string>`coalesce(${users.name}, ${users.email}, ${users.phone})`;
 
 export async function readUser({ db }: Context, userId: string): Promise<User> {
   const [row] = await db

@@ -3,6 +3,7 @@ import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { keyset } from '../db/paging';
 import { buyerProfiles, buyerSortName, users } from '../db/schema/accounts';
+import { holdsWords } from '../db/search';
 import { found } from '../http/errors';
 import { outstandingPaiseOf } from '../ledger/balance';
 
@@ -36,7 +37,7 @@ export async function readBuyerAccount(ctx: Context, id: string): Promise<BuyerA
 /** Every word must appear, in any order; or the whole text is part of the phone number. */
 function matching(text: string): SQL {
   const fields = sql`lower(concat_ws(' ', business_name, contact_name, gst_no, email, phone))`;
-  const words = and(...text.split(' ').map((word) => sql`strpos(${fields}, lower(${word})) > 0`));
+  const words = holdsWords(fields, text);
   const digits = toAsciiDigits(text)
     .replace(/[ ()+-]/g, '')
     .replace(/^0+/, '');

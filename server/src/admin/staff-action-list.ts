@@ -1,7 +1,8 @@
 import type { Page, StaffAction, StaffActionSearch } from '@fruit-auction/contract';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { staffNameSql } from '../accounts/user-view';
 import type { Context } from '../context';
-import { keyset } from '../db/paging';
+import { keysetByCreation } from '../db/paging';
 import { users } from '../db/schema/accounts';
 import { staffActions } from '../db/schema/admin';
 
@@ -10,22 +11,16 @@ const subjectName = sql<string | null>`coalesce(
   (select name from users as staff where staff.id = staff_actions.subject_id),
   (select name from mandis where mandis.id = staff_actions.subject_id),
   (select concat(variety, ' ', fruit, ' #', lot_no, ', ', mandis.name)
-    from lots join mandis on mandis.id = lots.mandi_id where lots.id = staff_actions.subject_id),
-  (select concat(fruit, ', ', mandis.name) from sessions
-    join mandis on mandis.id = sessions.mandi_id where sessions.id = staff_actions.subject_id))`;
+    from lots join mandis on mandis.id = lots.mandi_id where lots.id = staff_actions.subject_id))`;
 
 export async function listStaffActions(
   { db }: Context,
   search: StaffActionSearch,
 ): Promise<Page<StaffAction>> {
-  const paging = keyset<typeof staffActions.$inferSelect>(search, 'desc', [
-    [staffActions.createdAt, 'timestamptz', (row) => row.createdAt],
-    [staffActions.id, 'uuid', (row) => row.id],
-  ]);
-  const actorName = sql<string>`coalesce(users.name, users.email, users.phone)`;
+  const paging = keysetByCreation(search, 'desc', staffActions);
   const about = search.subjectId ? eq(staffActions.subjectId, search.subjectId) : undefined;
   const rows = await db
-    .select({ ...getTableColumns(staffActions), actorName, subjectName })
+    .select({ ...getTableColumns(staffActions), actorName: staffNameSql, subjectName })
     .from(staffActions)
     .innerJoin(users, eq(users.id, staffActions.actorId))
     .where(and(paging.where, about))

@@ -7,7 +7,7 @@ import { auditRules } from './rules';
 
 const PHOTOS_PER_QUERY = 10_000;
 
-export interface Finding {
+interface Finding {
   rule: string;
   /** The rows that break it. */
   ids: string[];

@@ -6,9 +6,9 @@ import { buyerProfiles } from '../db/schema/accounts';
 import { lotBidders } from '../db/schema/auction';
 import { lots, sessions } from '../db/schema/catalogue';
 import { watches } from '../db/schema/explore';
-import { mandis } from '../db/schema/market';
 import { purchases } from '../db/schema/purchases';
 import { found } from '../http/errors';
+import { mandiSummaryOf } from '../market/mandis';
 import { imagesByLot } from '../photos/image-view';
 
 export type LotRow = typeof lots.$inferSelect;
@@ -19,6 +19,9 @@ export type LotRow = typeof lots.$inferSelect;
  */
 export const shownToBuyers: SQL = sql`(${lots.grade} <> 'rejected' and (${lots.startedAt} is not null
   or (select true from lot_images where lot_images.lot_id = ${lots.id} limit 1) is not null))`;
+
+/** `lotSubject`'s title in SQL. */
+export const lotTitleSql = sql<string>`${lots.variety} || ' ' || ${lots.fruit}`;
 
 export function visibleTo(actor: Actor): SQL {
   if (actor.role === 'admin') return sql`true`;
@@ -52,8 +55,7 @@ export async function selectLots(
       lot: lots,
       startsAt: sessions.startsAt,
       // Subqueries rather than joins: they run only for the rows of the page.
-      mandi: sql<Lot['mandi']>`(select json_build_object('id', id, 'name', name, 'city', city)
-        from ${mandis} where id = ${lots.mandiId})`,
+      mandi: mandiSummaryOf(lots.mandiId),
       standing: sql<[number, number] | null>`(select json_build_array(bidder_no, top_price_paise)
         from ${lotBidders} ${mine})`,
       watched: sql<boolean>`(select true from ${watches}

@@ -49,3 +49,17 @@ export function keyset<Row>(query: PageQuery, direction: 'asc' | 'desc', keys: S
     },
   };
 }
+
+type Created = { id: string; createdAt: Date | string };
+
+/** `keyset` in the order in which a table's rows were created. */
+export function keysetByCreation(
+  query: PageQuery,
+  direction: 'asc' | 'desc',
+  table: Record<keyof Created, SQLWrapper>,
+) {
+  return keyset<Created>(query, direction, [
+    [table.createdAt, 'timestamptz', (row) => row.createdAt],
+    [table.id, 'uuid', (row) => row.id],
+  ]);
+}

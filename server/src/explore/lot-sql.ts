@@ -1,4 +1,10 @@
-import { addDays, fromIst, matchKey, tradedGrades, type LotFilters } from '@fruit-auction/contract';
+import {
+  endOfDay,
+  fromIst,
+  matchKey,
+  tradedGrades,
+  type LotFilters,
+} from '@fruit-auction/contract';
 import { and, eq, gte, inArray, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { shownToBuyers } from '../catalogue/lot-view';
 import { lots } from '../db/schema/catalogue';
@@ -28,7 +34,7 @@ export function soldBetween(from: string, to: string) {
     // True of every sale, but naming the grades lets the index skip to the period within each.
     inArray(lots.grade, [...tradedGrades]),
     gte(lots.closedAt, fromIst(from)),
-    lt(lots.closedAt, fromIst(addDays(to, 1))),
+    lt(lots.closedAt, endOfDay(to)),
   );
 }
 

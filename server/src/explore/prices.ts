@@ -17,7 +17,7 @@ import { readLot } from '../catalogue/lot-view';
 import type { Actor, Context } from '../context';
 import { epochMs, queryRows } from '../db/database';
 import { lots } from '../db/schema/catalogue';
-import { mandis } from '../db/schema/market';
+import { mandiSummaryOf } from '../market/mandis';
 import { matching, paisePerKgSql, soldBetween } from './lot-sql';
 
 /** One grade's sales on one day, at one mandi or, with neither, over the whole period. */
@@ -43,8 +43,7 @@ function groupSales(ctx: Context, { from, to }: { from: string; to: string }, wh
         from ${lots} where ${and(soldBetween(from, to), where)}
       )
       select grade, ${epochMs(sql`day`)} as "dayStartMs", count(*) as sales,
-        (select json_build_object('id', id, 'name', name, 'city', city)
-          from ${mandis} where id = mandi_id) as mandi,
+        ${mandiSummaryOf(sql`mandi_id`)} as mandi,
         ${paisePerKgSql(sql`sum(amount)`, sql`sum(kg)`)} as "paisePerKg",
         min(${paisePerKgSql(sql`amount`, sql`kg`)}) as "lowPaisePerKg",
         max(${paisePerKgSql(sql`amount`, sql`kg`)}) as "highPaisePerKg"

@@ -1,15 +1,14 @@
 import { createHash } from 'node:crypto';
-import { DAY_MS } from '@fruit-auction/contract';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { inTransaction, type Context } from '../context';
 import { only } from '../db/database';
+import { forgetAfterDays } from '../db/retention';
 import { idempotencyKeys } from '../db/schema/idempotency';
-import type { Job } from '../jobs';
 import { conflict } from './errors';
 
 const KEPT_DAYS = 30;
 
-export interface KeyedRequest {
+interface KeyedRequest {
   userId: string;
   key: string | undefined;
   /** Whatever makes two requests the same, as JSON. */
@@ -49,11 +48,4 @@ export function runOnce<Result>(
   });
 }
 
-export const forgetOldKeys: Job = {
-  name: 'forget old idempotency keys',
-  everyMs: 3_600_000,
-  async run({ db, clock }) {
-    const cutOff = new Date(clock.now().getTime() - KEPT_DAYS * DAY_MS);
-    await db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, cutOff));
-  },
-};
+export const forgetOldKeys = forgetAfterDays(KEPT_DAYS, 'idempotency keys', idempotencyKeys);

@@ -1,5 +1,7 @@
 import type { LedgerEntry, LedgerPage, LedgerSearch } from '@fruit-auction/contract';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { staffNameSql } from '../accounts/user-view';
+import { lotTitleSql } from '../catalogue/lot-view';
 import type { Context } from '../context';
 import { keyset } from '../db/paging';
 import { buyerProfiles, users } from '../db/schema/accounts';
@@ -22,12 +24,12 @@ export async function readEntries({ db }: Context, { where, orderBy, limit }: En
       ...getTableColumns(ledgerEntries),
       purchaseId: purchases.id,
       billNo: purchases.billNo,
-      lotTitle: sql<string | null>`${lots.variety} || ' ' || ${lots.fruit}`,
+      lotTitle: sql<string | null>`${lotTitleSql}`,
       paymentId: payments.id,
       method: payments.method,
       reference: sql<string | null>`coalesce(${refunds.providerRefundId},
         ${payments.providerPaymentId}, ${payments.reference})`,
-      authorName: sql<string | null>`coalesce(${users.name}, ${users.email}, ${users.phone})`,
+      authorName: sql<string | null>`${staffNameSql}`,
     })
     .from(ledgerEntries)
     .leftJoin(purchases, eq(purchases.id, ledgerEntries.refId))

@@ -9,7 +9,7 @@ import { ledgerEntries, openItems, settlements } from '../db/schema/ledger';
 import { publish, refreshUser } from '../live/events';
 import { Account, type OpenItem } from './settlement';
 
-export interface NewEntry {
+interface NewEntry {
   buyerId: string;
   kind: EntryKind;
   /** Above zero for a debit, below for a credit. */

@@ -7,7 +7,7 @@ export interface OpenItem {
   openPaise: number;
 }
 
-export interface Settlement {
+interface Settlement {
   creditEntryId: string;
   debitEntryId: string;
   amountPaise: number;

@@ -1,5 +1,5 @@
 import { matchKey, type Mandi, type MandiInput } from '@fruit-auction/contract';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 import { recordStaffAction } from '../admin/staff-actions';
 import type { Actor, Context } from '../context';
 import { only } from '../db/database';
@@ -12,6 +12,13 @@ export function listMandis({ db }: Context): Promise<Mandi[]> {
     .select()
     .from(mandis)
     .orderBy(sql`lower(name)`, mandis.city, mandis.id);
+}
+
+export function mandiSummaryOf(mandiId: SQLWrapper) {
+  return sql<
+    Pick<Mandi, 'id' | 'name' | 'city'>
+  >`(select json_build_object('id', id, 'name', name, 'city', city)
+    from ${mandis} where id = ${mandiId})`;
 }
 
 export async function requireMandis({ db }: Context, field: string, distinctIds: string[]) {

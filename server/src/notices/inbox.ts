@@ -1,9 +1,9 @@
-import { DAY_MS, type PageQuery } from '@fruit-auction/contract';
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import type { PageQuery } from '@fruit-auction/contract';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../context';
-import { keyset } from '../db/paging';
+import { keysetByCreation } from '../db/paging';
+import { forgetAfterDays } from '../db/retention';
 import { notices } from '../db/schema/notices';
-import type { Job } from '../jobs';
 import { publish, refreshUser } from '../live/events';
 
 const KEPT_DAYS = 30;
@@ -11,10 +11,7 @@ const KEPT_DAYS = 30;
 const unreadOf = (userId: string) => and(eq(notices.userId, userId), eq(notices.read, false));
 
 export async function listNotices({ db }: Context, userId: string, query: PageQuery) {
-  const paging = keyset<typeof notices.$inferSelect>(query, 'desc', [
-    [notices.createdAt, 'timestamptz', (row) => row.createdAt],
-    [notices.id, 'uuid', (row) => row.id],
-  ]);
+  const paging = keysetByCreation(query, 'desc', notices);
   const { items, nextCursor } = paging.page(
     await db
       .select()
@@ -47,11 +44,4 @@ export async function markRead(ctx: Context, userId: string, ids?: string[]): Pr
   await publish(ctx, refreshUser(userId, 'notices'));
 }
 
-export const forgetOldNotices: Job = {
-  name: 'forget old notices',
-  everyMs: 3_600_000,
-  async run({ db, clock }) {
-    const cutOff = new Date(clock.now().getTime() - KEPT_DAYS * DAY_MS);
-    await db.delete(notices).where(lt(notices.createdAt, cutOff));
-  },
-};
+export const forgetOldNotices = forgetAfterDays(KEPT_DAYS, 'notices', notices);

@@ -1,5 +1,6 @@
 import { refusePayment, SMALLEST_CHARGE_PAISE, type PaymentInput } from '@fruit-auction/contract';
 import { and, eq, gt } from 'drizzle-orm';
+import { fromNow } from '../clock';
 import { inTransaction, type Context } from '../context';
 import { only } from '../db/database';
 import { payments } from '../db/schema/payments';
@@ -18,8 +19,6 @@ export const MAX_STARTS_PER_MINUTE = 60;
 const ownPayment = (buyerId: string, paymentId: string) =>
   and(eq(payments.id, paymentId), eq(payments.buyerId, buyerId));
 
-const msFromNow = ({ clock }: Context, ms: number) => new Date(clock.now().getTime() + ms);
-
 /** The first half of starting a payment. It commits before the provider hears of it. */
 export async function createPayment(tx: Context, buyerId: string, input: PaymentInput) {
   const { amountPaise, purchaseId } = input;
@@ -31,7 +30,10 @@ export async function createPayment(tx: Context, buyerId: string, input: Payment
   if (refusal) {
     throw new Refusal(400, refusal.code, refusal.message, { ...refusal, field: 'amountPaise' });
   }
-  const recent = and(eq(payments.buyerId, buyerId), gt(payments.createdAt, msFromNow(tx, -60_000)));
+  const recent = and(
+    eq(payments.buyerId, buyerId),
+    gt(payments.createdAt, fromNow(tx.clock, -60_000)),
+  );
   if ((await tx.db.$count(payments, recent)) >= MAX_STARTS_PER_MINUTE) {
     throw new Refusal(429, 'rate_limited', 'too many payments; wait a minute');
   }
@@ -45,7 +47,7 @@ export async function createPayment(tx: Context, buyerId: string, input: Payment
         method: 'online',
         status: 'initiated',
         createdAt: tx.clock.now(),
-        nextCheckAt: msFromNow(tx, WEBHOOK_OVERDUE_MS),
+        nextCheckAt: fromNow(tx.clock, WEBHOOK_OVERDUE_MS),
       })
       .returning(),
   );
@@ -90,7 +92,7 @@ export async function attachOrder(ctx: Context, paymentId: string): Promise<void
       .update(payments)
       .set({
         providerRef: opened,
-        nextCheckAt: msFromNow(tx, WEBHOOK_OVERDUE_MS),
+        nextCheckAt: fromNow(tx.clock, WEBHOOK_OVERDUE_MS),
         ...(payment.failure === 'not_started' && restart),
       })
       .where(thisPayment);

@@ -9,8 +9,9 @@ import {
 } from '@fruit-auction/contract';
 import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { lotTitleSql } from '../catalogue/lot-view';
 import type { Actor, Context } from '../context';
-import { keyset } from '../db/paging';
+import { keysetByCreation } from '../db/paging';
 import { buyerProfiles } from '../db/schema/accounts';
 import { lots } from '../db/schema/catalogue';
 import { ledgerEntries, settlements } from '../db/schema/ledger';
@@ -47,10 +48,7 @@ export async function listPayments(
   actor: Actor,
   search: PaymentSearch,
 ): Promise<Page<Payment>> {
-  const paging = keyset<Payment>(search, 'desc', [
-    [payments.createdAt, 'timestamptz', (row) => row.createdAt],
-    [payments.id, 'uuid', (row) => row.id],
-  ]);
+  const paging = keysetByCreation(search, 'desc', payments);
   const rows = await selectPayments(ctx)
     .where(and(visibleTo(actor), search.status && eq(payments.status, search.status), paging.where))
     .orderBy(...paging.orderBy)
@@ -65,7 +63,7 @@ function readSettled({ db }: Context, paymentId: string) {
     .select({
       purchaseId: purchases.id,
       billNo: purchases.billNo,
-      lotTitle: sql<string>`${lots.variety} || ' ' || ${lots.fruit}`,
+      lotTitle: lotTitleSql,
       amountPaise,
     })
     .from(ledgerEntries)

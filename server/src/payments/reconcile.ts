@@ -1,5 +1,6 @@
 import { DAY_MS, type PaymentFailure } from '@fruit-auction/contract';
 import { eq, inArray, lte } from 'drizzle-orm';
+import { fromNow } from '../clock';
 import { inTransaction, type Context } from '../context';
 import { payments, type PaymentRow } from '../db/schema/payments';
 import type { Job } from '../jobs';
@@ -63,7 +64,7 @@ function claimDue({ db, clock }: Context) {
     .orderBy(payments.nextCheckAt)
     .limit(CHECKS_PER_RUN)
     .for('no key update', { skipLocked: true });
-  const nextCheckAt = new Date(clock.now().getTime() + WEBHOOK_OVERDUE_MS);
+  const nextCheckAt = fromNow(clock, WEBHOOK_OVERDUE_MS);
   return db.update(payments).set({ nextCheckAt }).where(inArray(payments.id, due)).returning();
 }
 
@@ -75,7 +76,7 @@ async function checkOverdue(ctx: Context, payment: PaymentRow) {
     const current = (await lockPayment(tx, eq(payments.id, payment.id)))!;
     const waitMs = Math.max(WEBHOOK_OVERDUE_MS, age / 2);
     const isOver = isCredited(current) || !current.providerRef || age >= WATCH_MS;
-    const nextCheckAt = isOver ? null : new Date(tx.clock.now().getTime() + waitMs);
+    const nextCheckAt = isOver ? null : fromNow(tx.clock, waitMs);
     await tx.db.update(payments).set({ nextCheckAt }).where(eq(payments.id, payment.id));
   });
 }

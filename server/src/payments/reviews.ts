@@ -7,7 +7,7 @@ import {
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { recordStaffAction } from '../admin/staff-actions';
 import type { Actor, Context } from '../context';
-import { keyset } from '../db/paging';
+import { keysetByCreation } from '../db/paging';
 import { buyerProfiles } from '../db/schema/accounts';
 import { paymentReviews, payments } from '../db/schema/payments';
 import { conflict, found, invalidInput } from '../http/errors';
@@ -17,10 +17,7 @@ import { failPayment, lockPayment, paymentsChanged } from './outcomes';
 import { CURRENCY } from './razorpay';
 
 export async function listReviews({ db }: Context, query: PageQuery): Promise<Page<PaymentReview>> {
-  const paging = keyset<{ id: string; createdAt: string }>(query, 'asc', [
-    [paymentReviews.createdAt, 'timestamptz', (row) => row.createdAt],
-    [paymentReviews.id, 'uuid', (row) => row.id],
-  ]);
+  const paging = keysetByCreation(query, 'asc', paymentReviews);
   const rows = await db
     .select({
       ...getTableColumns(paymentReviews),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { webAddress } from '../config/environment';
 
 export interface PaymentSettings {
   keyId: string;
@@ -10,8 +11,6 @@ export interface PaymentSettings {
   /** For one call to the provider. */
   timeoutMs?: number;
 }
-
-const webAddress = z.url({ protocol: /^https?$/ });
 
 export const paymentEnv = z
   .object({

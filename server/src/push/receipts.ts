@@ -1,5 +1,6 @@
 import { DAY_MS } from '@fruit-auction/contract';
 import { inArray, lt, lte } from 'drizzle-orm';
+import { fromNow } from '../clock';
 import type { Context } from '../context';
 import { pushTickets } from '../db/schema/push';
 import type { Job } from '../jobs';
@@ -9,7 +10,7 @@ import { actOnFailures } from './tokens';
 /** The service has a receipt ready by then, and forgets it after a day. */
 export const RECEIPT_DELAY_MS = 15 * 60_000;
 
-const nextCheck = (ctx: Context) => new Date(ctx.clock.now().getTime() + RECEIPT_DELAY_MS);
+const nextCheck = (ctx: Context) => fromNow(ctx.clock, RECEIPT_DELAY_MS);
 
 export async function keepTickets(ctx: Context, results: { token: string; outcome?: Outcome }[]) {
   const times = { createdAt: ctx.clock.now(), checkAt: nextCheck(ctx) };
@@ -25,7 +26,7 @@ export const readPushReceipts: Job = {
   async run(ctx) {
     const { db, clock, config } = ctx;
     if (!config.push) return;
-    const forgottenBefore = new Date(clock.now().getTime() - DAY_MS);
+    const forgottenBefore = fromNow(clock, -DAY_MS);
     await db.delete(pushTickets).where(lt(pushTickets.createdAt, forgottenBefore));
     const due = db
       .select({ id: pushTickets.id })

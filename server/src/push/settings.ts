@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { oneOf, webAddress } from '../config/environment';
 
 export interface PushSettings {
   /** Expo's push API, without `/send`. */
@@ -8,12 +9,12 @@ export interface PushSettings {
 
 export const pushEnv = z
   .object({
-    PUSH: z.enum(['on', 'off']).default('off'),
-    PUSH_API_URL: z.url({ protocol: /^https?$/ }).default('https://exp.host/--/api/v2/push'),
+    PUSH: oneOf(['on', 'off']).default('off'),
+    PUSH_API_URL: webAddress.default('https://exp.host/--/api/v2/push'),
     PUSH_ACCESS_TOKEN: z.string().optional(),
   })
   .transform((env): PushSettings | undefined =>
     env.PUSH === 'on'
-      ? { apiUrl: env.PUSH_API_URL.replace(/\/$/, ''), accessToken: env.PUSH_ACCESS_TOKEN }
+      ? { apiUrl: env.PUSH_API_URL.replace(/\/+$/, ''), accessToken: env.PUSH_ACCESS_TOKEN }
       : undefined,
   );
