@@ -2,6 +2,7 @@ import { formatRupees, type Purchase } from '@fruit-auction/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { crateCount, dotted } from '@/components/catalogue/lotText';
 import { LotPhoto } from '@/components/photos/LotPhoto';
 import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +10,7 @@ import { StatusBadges } from './StatusBadges';
 
 export function PurchaseRow({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation(['purchases', 'common']);
-  const { variety, fruit, grade, crates, mandi } = purchase;
+  const { variety, fruit, grade, mandi } = purchase;
   return (
     <Pressable
       role="button"
@@ -23,20 +24,17 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }) {
           <Text variant="subheading" numberOfLines={2}>
             {variety} {fruit}
           </Text>
-          <Text variant="caption" tone="muted">
-            {t('common:gradeNamed', { grade })} · {t('common:crates', { count: crates })}
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {dotted(t('common:gradeNamed', { grade }), crateCount(purchase), mandi.name)}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {mandi.name}
-          </Text>
-        </View>
-        <View className="items-end gap-0.5">
-          <Money paise={purchase.totalPaise} variant="figureSmall" widthShare={0.34} />
-          {purchase.payment === 'part_paid' && (
-            <Text variant="captionStrong" tone="danger">
-              {t('amountDue', { amount: formatRupees(purchase.duePaise) })}
-            </Text>
-          )}
+          <View className="flex-row flex-wrap items-baseline justify-end gap-x-2">
+            {purchase.payment === 'part_paid' && (
+              <Text variant="captionStrong" tone="danger" className="grow">
+                {t('amountDue', { amount: formatRupees(purchase.duePaise) })}
+              </Text>
+            )}
+            <Money paise={purchase.totalPaise} variant="figureSmall" widthShare={0.7} />
+          </View>
         </View>
       </View>
       <StatusBadges purchase={purchase} />

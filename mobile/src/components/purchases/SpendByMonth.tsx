@@ -20,6 +20,7 @@ export function SpendByMonth({ months }: { months: PurchaseInsights['byMonth'] }
   const [chosenMonth, setChosenMonth] = useState<string>();
   const chosen = months.find(({ month }) => month === chosenMonth) ?? months.at(-1);
   const mostPaise = Math.max(...months.map((month) => month.totalPaise));
+  const showLatest = () => scroller.current?.scrollToEnd({ animated: false });
   if (!chosen) return null;
   return (
     <Section title={t('insights.byMonth')}>
@@ -34,7 +35,8 @@ export function SpendByMonth({ months }: { months: PurchaseInsights['byMonth'] }
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+        onLayout={showLatest}
+        onContentSizeChange={showLatest}
         contentContainerClassName="grow"
       >
         {months.map(({ month, totalPaise }) => {
