@@ -3,18 +3,17 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../context';
 import { queryRows, uuidArray } from '../db/database';
 import { keyset } from '../db/paging';
-import { buyerProfiles } from '../db/schema/accounts';
+import { buyerProfiles, buyerSortName } from '../db/schema/accounts';
 import { purchases } from '../db/schema/purchases';
-import { holdsWords } from './filter';
+import { holdsWords } from '../db/search';
 import { readPurchases, withCovers } from './purchase-view';
 
 const SHOWN_PER_BUYER = 25;
 
 async function pageOfBuyers({ db }: Context, operator: Actor, query: PageQuery & { q?: string }) {
   const { userId: id, businessName, contactName } = buyerProfiles;
-  const sortName = sql<string>`lower(left(${businessName}, 40))`;
   const paging = keyset<{ id: string; sortName: string }>(query, 'asc', [
-    [sortName, 'text', (row) => row.sortName],
+    [buyerSortName, 'text', (row) => row.sortName],
     [id, 'uuid', (row) => row.id],
   ]);
   const waiting = db
@@ -34,13 +33,13 @@ async function pageOfBuyers({ db }: Context, operator: Actor, query: PageQuery &
         id,
         businessName,
         contactName,
-        sortName,
+        sortName: buyerSortName,
         count: waiting.count,
         crates: waiting.crates,
       })
       .from(waiting)
       .innerJoin(buyerProfiles, eq(id, waiting.buyerId))
-      .where(and(holdsWords(names, query.q?.toLowerCase() ?? ''), paging.where))
+      .where(and(holdsWords(names, query.q ?? ''), paging.where))
       .orderBy(...paging.orderBy)
       .limit(paging.limit),
   );

@@ -1,27 +1,19 @@
 import {
-  addDays,
+  endOfDay,
   fromIst,
   matchKey,
   toAsciiDigits,
   type PaidStatus,
   type PurchaseFilter,
 } from '@fruit-auction/contract';
-import { and, eq, gte, inArray, lt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import { openItems } from '../db/schema/ledger';
 import { purchases } from '../db/schema/purchases';
+import { holdsWords } from '../db/search';
 
 export function searchKey(...names: string[]): string {
   return toAsciiDigits(matchKey(names.join(' ')));
 }
-
-/** True where every typed word occurs in the lower-case text. No character is a wildcard. */
-export function holdsWords(text: SQLWrapper, words: string): SQL | undefined {
-  const distinct = [...new Set(words.split(' '))].filter(Boolean);
-  return and(...distinct.map((word) => sql`strpos(${text}, ${word}) > 0`));
-}
-
-/** The instant at which an IST day is over. */
-export const endOfDay = (day: string) => fromIst(addDays(day, 1));
 
 /** Names the buyer twice, so that the planner can read that buyer's dues in one pass. */
 export const joinDues = (buyerId: string) =>

@@ -1,5 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { fromIst, istDay, type DayRange, type MarketDetails } from '@fruit-auction/contract';
+import {
+  endOfDay,
+  fromIst,
+  istDay,
+  type DayRange,
+  type MarketDetails,
+} from '@fruit-auction/contract';
 import { and, asc, between, desc, eq, lt } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { buyerProfiles } from '../../db/schema/accounts';
@@ -8,7 +14,6 @@ import type { Parties } from '../../db/schema/purchases';
 import { found } from '../../http/errors';
 import { readEntries } from '../../ledger/entry-view';
 import { readMarketDetails } from '../../market/details';
-import { endOfDay } from '../filter';
 
 const ROWS_PER_QUERY = 200;
 
