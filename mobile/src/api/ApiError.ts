@@ -1,6 +1,7 @@
 import { errorReply, type ErrorReply } from '@fruit-auction/contract';
 
-const GATEWAY_STATUSES = [502, 503, 504];
+/** The one refusal of a proxy's that sending again cannot cure. */
+const TOO_LARGE = 413;
 
 export class ApiError extends Error {
   override name = 'ApiError';
@@ -30,8 +31,8 @@ export function unreachableError(): ApiError {
 export function errorFromReply(status: number, body: unknown): ApiError {
   const reply = errorReply.safeParse(body);
   if (reply.success) return new ApiError(status, reply.data);
-  // Not our server's words: a proxy or a Wi-Fi portal answered.
-  if (GATEWAY_STATUSES.includes(status) || status === 401) return unreachableError();
+  // A proxy, a firewall or a Wi-Fi portal answered, and its 403 or 404 says nothing of our data.
+  if (status !== TOO_LARGE) return unreachableError();
   return new ApiError(status, { code: 'unexpected', message: `HTTP ${status}` });
 }
 

@@ -23,16 +23,16 @@ const signedOutError = () => new ApiError(401, { code: 'signed_out', message: 's
 
 async function send<Data>(config: AxiosRequestConfig, accessToken?: string): Promise<Data> {
   const authorization = accessToken && `Bearer ${accessToken}`;
-  try {
-    const headers = { ...config.headers, Authorization: authorization };
-    return (await http.request<Data>({ ...config, headers })).data;
-  } catch (cause) {
-    if (!isAxiosError(cause) || isCancel(cause as unknown)) throw cause;
-    const { response } = cause;
-    const error = response ? errorFromReply(response.status, response.data) : unreachableError();
-    if (!error.isRefusal) void probeServer();
-    throw error;
-  }
+  const headers = { ...config.headers, Authorization: authorization };
+  const reply = await http.request<Data>({ ...config, headers }).catch((cause: unknown) => {
+    if (isCancel(cause) || !isAxiosError(cause)) throw cause;
+    return cause.response;
+  });
+  // A Wi-Fi portal answers 200 with a page of its own, which must not pass for data.
+  if (reply && reply.status < 300 && typeof reply.data === 'object') return reply.data;
+  const error = reply ? errorFromReply(reply.status, reply.data) : unreachableError();
+  if (!error.isRefusal) void probeServer();
+  throw error;
 }
 
 let renewal: Promise<void> | undefined;

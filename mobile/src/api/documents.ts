@@ -1,6 +1,5 @@
 import type { CallInput, Route } from '@fruit-auction/contract';
 import type { AxiosRequestConfig, AxiosResponseTransformer } from 'axios';
-import { unreachableError } from './ApiError';
 import { call, type InputArgs } from './client';
 
 /** Years of ledger as a PDF, over a slow network. */
@@ -33,7 +32,5 @@ export async function fetchDocument<R extends Route>(route: R, input: CallInput<
     route,
     ...([input, options] as InputArgs<R, AxiosRequestConfig>),
   );
-  // A Wi-Fi portal answers 200 with a page of its own, which must not be shared as a bill.
-  if (!document) throw unreachableError();
   return document as FetchedDocument;
 }

@@ -9,7 +9,7 @@ import { usePreferences } from '@/stores/preferences';
 import { currentSession, restoreSession, setSession } from '@/stores/session';
 import { describeError } from '@/utils/describeError';
 import { pause } from '@/utils/pause';
-import { fakeApi, NO_REPLY, refuse } from '../support/fakeApi';
+import { fakeApi, foreignPage, NO_REPLY, refuse } from '../support/fakeApi';
 
 beforeEach(() => setSession(fakeApi.session()));
 
@@ -20,6 +20,13 @@ test('a start restores the sign-in from the keychain, and survives an unreadable
   await setItemAsync('session', JSON.stringify(fakeApi.session()));
   await restoreSession();
   expect(currentSession()).toEqual(fakeApi.session());
+});
+
+test('the sign-in can be saved while the phone is locked, and stays on this phone', async () => {
+  await setSession(fakeApi.session());
+  expect(setItemAsync).toHaveBeenLastCalledWith('session', expect.any(String), {
+    keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
+  });
 });
 
 describe('an expired access token', () => {
@@ -45,10 +52,13 @@ describe('an expired access token', () => {
     ['is lost', NO_REPLY],
     ['meets a restarting server', refuse(503, 'unavailable')],
     ['is rate-limited', refuse(429, 'rate_limited')],
+    ['is blocked by a firewall', foreignPage(403)],
+    ['is rejected by a proxy', foreignPage(400)],
+    ["gets a Wi-Fi portal's page", foreignPage(200)],
   ])('signs nobody out when the refresh %s', async (_how, reply) => {
     fakeApi.on(accountRoutes.refresh, reply);
     await expect(call(accountRoutes.me)).rejects.toBeInstanceOf(ApiError);
-    expect(currentSession()).not.toBeNull();
+    expect(currentSession().user).toEqual(fakeApi.user);
   });
 
   test('does not sign back in a user who signed out during the refresh', async () => {
@@ -57,6 +67,14 @@ describe('an expired access token', () => {
     expect(currentSession()).toBeNull();
   });
 });
+
+test.each([200, 403, 404, 502])(
+  "another server's page with status %i is no reply",
+  async (status) => {
+    fakeApi.on(auctionRoutes.credit, foreignPage(status));
+    await expect(call(auctionRoutes.credit)).rejects.toMatchObject({ status: 0 });
+  },
+);
 
 test('a refusal keeps its fields and is described in the chosen language', async () => {
   fakeApi.on(auctionRoutes.credit, refuse(409, 'outbid', { minimumPaise: 1_23_456_00 }));

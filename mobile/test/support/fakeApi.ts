@@ -21,6 +21,9 @@ class Refusal {
 export const refuse = (status, code, details = {}) =>
   new Refusal(status, { code, message: code, ...details });
 
+/** Return it from a handler to answer as a proxy or a Wi-Fi portal does. */
+export const foreignPage = (status) =>
+  status === 200 ? '<html>Log in</html>' : new Refusal(status, '<html>Blocked</html>');
 /** Return it from a handler to lose the reply. */
 export const NO_REPLY = Symbol('no reply');
 

@@ -30,7 +30,8 @@ jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
     getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: async (key, value) => void items.set(key, value),
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
