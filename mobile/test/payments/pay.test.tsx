@@ -5,6 +5,7 @@ import { Share } from 'react-native';
 import { LedgerScreen } from '@/components/ledger/LedgerScreen';
 import { PayScreen } from '@/components/payments/PayScreen';
 import { ReceiptScreen } from '@/components/payments/ReceiptScreen';
+import { resources } from '@/locales/resources';
 import { fakeApi, NO_REPLY, refuse } from '../support/fakeApi';
 import { aCredit, aPage, inSeconds } from '../support/fixtures';
 import { passTime, renderRoutes, setOffline } from '../support/render';
@@ -55,6 +56,8 @@ beforeEach(() => {
   );
 });
 
+afterEach(() => closeSheet?.({ type: 'dismiss' }));
+
 const routes = { ledger: LedgerScreen, pay: PayScreen, 'payments/[id]': ReceiptScreen };
 const open = (url) => renderRoutes(routes, { url });
 const type = (text) => fireEvent.changeText(screen.getByLabelText('Amount'), text);
@@ -75,6 +78,28 @@ test("the sheet opens our checkout page with the app's return link", async () =>
   expect(url).toMatch(`/api/v1/payments/${ID}/checkout?returnTo=fruitauction%3A%2F%2Fledger`);
   expect(returnLink).toBe('fruitauction://ledger');
   expect(app.getPathname()).toBe('/ledger');
+});
+
+test('pressing Pay and the keyboard key together starts one payment', async () => {
+  await open('/pay?amountPaise=500000');
+  fireEvent.press(screen.getByRole('button', { name: 'Pay ₹5,000.00' }));
+  fireEvent(screen.getByLabelText('Amount'), 'submitEditing');
+  await passTime(500);
+  expect(fakeApi.calls(paymentRoutes.start)).toHaveLength(1);
+  expect(openAuthSessionAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a double tap on a receipt opens one sheet, and leaves its payment open', async () => {
+  await open(`/payments/${ID}`);
+  openAuthSessionAsync
+    .mockImplementationOnce(openAuthSessionAsync.getMockImplementation())
+    .mockRejectedValue(new Error('WebBrowser is already open'));
+  const resume = screen.getByRole('button', { name: resources.en.payments.receipt.resume });
+  fireEvent.press(resume);
+  fireEvent.press(resume);
+  await passTime(500);
+  expect(openAuthSessionAsync).toHaveBeenCalledTimes(1);
+  expect(fakeApi.calls(paymentRoutes.sheetClosed)).toEqual([]);
 });
 
 test('a dismissal on the way back from a UPI app is not a failure', async () => {
