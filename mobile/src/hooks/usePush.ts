@@ -29,7 +29,11 @@ function openTappedPushes(userId: string): (() => void) | undefined {
   };
   open(api.getLastNotificationResponse());
   const listener = api.addNotificationResponseReceivedListener(open);
-  return () => listener.remove();
+  return () => {
+    listener.remove();
+    // Alerts name lots and amounts, which the phone's next user must not read.
+    api.dismissAllNotificationsAsync().catch(() => undefined);
+  };
 }
 
 /**

@@ -1,4 +1,5 @@
 import { accountRoutes } from '@fruit-auction/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import i18next from 'i18next';
 import { create } from 'zustand';
 import { call } from '@/api/client';
@@ -12,6 +13,16 @@ type Prompt = 'always' | 'firstTime' | 'never';
 
 export const usePushState = create<PushState>(() => 'off');
 
+const ASKED_KEY = 'pushPermissionAsked';
+
+/** Android 13 reports a permission never asked for as denied, so we remember asking ourselves. */
+async function mayPrompt(prompt: Prompt): Promise<boolean> {
+  if (prompt !== 'firstTime') return prompt === 'always';
+  if (await AsyncStorage.getItem(ASKED_KEY)) return false;
+  await AsyncStorage.setItem(ASKED_KEY, 'yes');
+  return true;
+}
+
 async function register(prompt: Prompt): Promise<PushState> {
   const service = notificationService();
   if (!service) return 'off';
@@ -22,9 +33,9 @@ async function register(prompt: Prompt): Promise<PushState> {
     importance: api.AndroidImportance.HIGH,
   });
   let permission = await api.getPermissionsAsync();
-  const mayPrompt =
-    prompt === 'always' || (prompt === 'firstTime' && permission.status === 'undetermined');
-  if (!permission.granted && mayPrompt) permission = await api.requestPermissionsAsync();
+  if (!permission.granted && (await mayPrompt(prompt))) {
+    permission = await api.requestPermissionsAsync();
+  }
   if (!permission.granted) return permission.canAskAgain ? 'askable' : 'blocked';
   const { data: token } = await api.getExpoPushTokenAsync({ projectId });
   const { enabled } = await call(accountRoutes.registerPush, { body: { token } });

@@ -2,9 +2,10 @@ import { accountRoutes } from '@fruit-auction/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { PushPrompt } from '@/components/settings/PushPrompt';
 import { usePush } from '@/hooks/usePush';
+import { setSession } from '@/stores/session';
 import { fakeApi } from '../support/fakeApi';
 import { aBuyer, aLot, anOperator } from '../support/fixtures';
 import { passTime, renderScreen } from '../support/render';
@@ -18,13 +19,18 @@ jest.mock('expo-notifications', () => ({
   getExpoPushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(async () => undefined),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
 
 const TOKEN = 'ExponentPushToken[this-phone]';
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
-const NOT_ASKED = { status: 'undetermined', granted: false, canAskAgain: true };
 const DECLINED = { status: 'denied', granted: false, canAskAgain: true };
+// Android 13 reports a permission that was never asked for as denied.
+const NOT_ASKED = Platform.select({
+  android: DECLINED,
+  ios: { ...DECLINED, status: 'undetermined' },
+});
 const BLOCKED = { status: 'denied', granted: false, canAskAgain: false };
 const IN_APP_ONLY = 'Alerts appear only while the app is open';
 
@@ -70,9 +76,11 @@ test('staff, who get no alerts, are not asked', async () => {
 });
 
 test('a buyer who declined is asked again only on request', async () => {
+  Notifications.requestPermissionsAsync.mockResolvedValueOnce(DECLINED);
+  (await renderScreen(<Phone />)).unmount();
   Notifications.getPermissionsAsync.mockResolvedValue(DECLINED);
   await renderScreen(<Phone />);
-  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   expect(registered()).toEqual([]);
   fireEvent.press(screen.getByText('Allow notifications'));
   await passTime(100);
@@ -114,4 +122,11 @@ test("a tapped push opens its lot, unless it was another user's", async () => {
   expect(app.getPathname()).toBe('/under-test');
   await act(async () => tap(tapOn(outbid)));
   expect(app.getPathname()).toBe(`/lots/${outbid.lotId}`);
+});
+
+test("signing out takes the buyer's alerts out of the phone's tray", async () => {
+  await renderScreen(<Phone />);
+  expect(Notifications.dismissAllNotificationsAsync).not.toHaveBeenCalled();
+  await act(() => setSession(null));
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
