@@ -1,9 +1,15 @@
-import { accountRoutes } from '@fruit-auction/contract';
+import { accountRoutes, type Language } from '@fruit-auction/contract';
 import { useEffect } from 'react';
 import { call } from '@/api/client';
 import { useOnline } from '@/stores/network';
 import { usePreferences } from '@/stores/preferences';
 import { currentSession, updateUser } from '@/stores/session';
+
+/** Changes nothing else: an approval may arrive while the request is under way. */
+function noteLanguage(language: Language): void {
+  const user = currentSession()?.user;
+  if (user) updateUser({ ...user, language });
+}
 
 /**
  * Tells the server this phone's language, for pushed alerts. It does not react to the account's
@@ -15,7 +21,9 @@ export function useLanguageSync(): void {
   useEffect(() => {
     const user = currentSession()?.user;
     if (!online || !user || user.language === language) return;
-    updateUser({ ...user, language });
-    call(accountRoutes.saveSettings, { body: { language } }).catch(() => updateUser(user));
+    noteLanguage(language);
+    call(accountRoutes.saveSettings, { body: { language } }).catch(() =>
+      noteLanguage(user.language),
+    );
   }, [language, online]);
 }

@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
+import { currentSession } from '@/stores/session';
+import { pause } from '@/utils/pause';
 import { fakeApi, refuse } from '../support/fakeApi';
 import { fakeLive } from '../support/fakeLive';
 import { passTime, renderRoutes, renderScreen, setOffline } from '../support/render';
@@ -53,6 +55,15 @@ test('a language chosen offline applies at once and reaches the server later', a
   await setOffline(false);
   await passTime(5000);
   expect(saved()).toEqual([{ language: 'hi' }]);
+});
+
+test('a language that fails to save does not undo a suspension that arrived meanwhile', async () => {
+  fakeApi.on(accountRoutes.saveSettings, () => pause(2000).then(() => refuse(503, 'unavailable')));
+  await renderScreen(<Settings />);
+  fireEvent.press(screen.getByText('हिन्दी'));
+  fakeApi.user = { ...fakeApi.user, buyerStatus: 'suspended' };
+  await fakeLive.play({ type: 'refresh', topic: 'account' }, 500, 5000);
+  expect(currentSession().user.buyerStatus).toBe('suspended');
 });
 
 test("another phone's language starts no tug of war", async () => {
