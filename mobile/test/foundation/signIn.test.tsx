@@ -1,7 +1,7 @@
 import { accountRoutes, systemRoutes } from '@fruit-auction/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Text } from 'react-native';
+import { BackHandler, Text } from 'react-native';
 import { ProfileSetupScreen } from '@/components/auth/ProfileSetupScreen';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import { currentSession, setSession } from '@/stores/session';
@@ -40,6 +40,16 @@ test('a wrong code is an inline error, and the right one signs in', async () => 
   await press('Sign in');
   expect(currentSession().accessToken).toBe(FIXED_TOKEN);
   expect(app.getPathname()).toBe('/catalogue');
+});
+
+test("Android's Back button leads from the code to the number, which is kept", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await renderRoutes(routes, { url: '/sign-in', user: null });
+  type('Phone number or e-mail', 'buyer@example.com');
+  await press('Send code');
+  const [, onBack] = listen.mock.lastCall;
+  await act(async () => expect(onBack()).toBe(true));
+  expect(screen.getByDisplayValue('buyer@example.com')).toBeOnTheScreen();
 });
 
 test('an unreachable server says "try again" and keeps what was typed', async () => {

@@ -1,7 +1,8 @@
 import { accountRoutes, codeAnswer } from '@fruit-auction/contract';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { ApiError } from '@/api/ApiError';
 import { serverInfoQuery } from '@/api/endpoints/account';
 import { Button } from '@/components/ui/Button';
@@ -29,6 +30,16 @@ export function CodeStep({ identifier, onBack }: { identifier: string; onBack: (
     onSuccess: () => toast({ title: t('codeSentAgain') }),
     onError: (error) => setError('root', { message: describeError(error, 'auth') }),
   });
+  // Both steps are one route, so Android's Back button would leave the app.
+  useEffect(() => {
+    if (Platform.OS === 'web') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onBack]);
+
   const signIn = submit((body) => verify.mutate({ body }));
   return (
     <View className="gap-4">
