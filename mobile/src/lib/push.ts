@@ -33,7 +33,7 @@ async function register(prompt: Prompt): Promise<PushState> {
     importance: api.AndroidImportance.HIGH,
   });
   let permission = await api.getPermissionsAsync();
-  if (!permission.granted && (await mayPrompt(prompt))) {
+  if (!permission.granted && permission.canAskAgain && (await mayPrompt(prompt))) {
     permission = await api.requestPermissionsAsync();
   }
   if (!permission.granted) return permission.canAskAgain ? 'askable' : 'blocked';
