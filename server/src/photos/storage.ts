@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { eq, lt } from 'drizzle-orm';
+import { fromNow } from '../clock';
 import type { Context } from '../context';
 import { loosePhotos, lotImages } from '../db/schema/photos';
 import type { Job } from '../jobs';
@@ -47,7 +48,7 @@ export const sweepPhotoFiles: Job = {
   name: 'sweep photo files left by a crash',
   everyMs: ABANDONED_AFTER_MS,
   async run(ctx) {
-    const cutOff = new Date(ctx.clock.now().getTime() - ABANDONED_AFTER_MS);
+    const cutOff = fromNow(ctx.clock, -ABANDONED_AFTER_MS);
     const loose = await ctx.db.select().from(loosePhotos).where(lt(loosePhotos.since, cutOff));
     await releasePhotoFiles(
       ctx,
