@@ -39,4 +39,8 @@ test('the demo outlives kills, keeps its data, and guards its folder and port', 
   expect(await buyer.get(`/lots/${lot.id}`)).toMatchObject({ status: 'live', pricePerCratePaise });
   expect(await buyer.get('/ledger')).toEqual(ledger);
   expect((await second.stop('SIGINT')).exitCode).toBe(0);
+  expect(await startCommand(['audit'], env).finished).toEqual({
+    exitCode: 0,
+    output: expect.stringContaining('The audit passed'),
+  });
 }, 600_000);

@@ -3,9 +3,10 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { signInAs } from '../../test/sign-in-as';
 import { openMarket } from '../../test/market';
+import { audit } from '../audit/audit';
 import { queryRows } from '../db/database';
 import { readOutstandingPaise } from '../ledger/balance';
-import { demoActivity } from './activity';
+import { RESTS_AFTER_MS, demoActivity } from './activity';
 import { RIVAL_PAYS_AT_PAISE } from './back-office';
 import { HOME_MANDI, RIVALS } from './cast';
 import { MOST_INCREMENTS } from './rivals';
@@ -19,7 +20,7 @@ afterAll(market.close);
 let jobs;
 beforeAll(async () => {
   await seedDemo(market.ctx, () => {});
-  jobs = await demoActivity(market.ctx, market.bidQueue);
+  jobs = await demoActivity(market.ctx, market.bidQueue, market.app.server);
 }, 600_000);
 
 const rows = (query) => queryRows(market.ctx.db, query);
@@ -27,7 +28,8 @@ const signIn = (name) => signInAs(market.url, `${name}@example.com`);
 const liveLots = () =>
   rows(sql`select id, mandi_id from lots where status = 'live' order by ends_at desc`);
 
-async function simulate(seconds) {
+async function simulate(seconds, { isVisited = true } = {}) {
+  if (isVisited) await fetch(`${market.url}/api/v1/info`);
   for (let passed = 0; passed < seconds; passed += 2) {
     await market.advance(2000);
     for (const job of jobs) await job.run(market.ctx);
@@ -38,9 +40,9 @@ test('the history spans the mandis, fruits, grades and sizes', async () => {
   const [sold] = await rows(sql`
     select count(distinct mandi_id) as mandis, count(distinct fruit) as fruits,
       count(distinct grade) as grades, count(distinct size) as sizes,
-      extract(day from max(closed_at) - min(closed_at)) > 85 as "isThreeMonths"
+      extract(day from max(closed_at) - min(closed_at)) > 57 as "isTwoMonths"
     from lots where status = 'sold'`);
-  expect(sold).toEqual({ mandis: 7, fruits: 7, grades: 3, sizes: 4, isThreeMonths: true });
+  expect(sold).toEqual({ mandis: 7, fruits: 7, grades: 3, sizes: 4, isTwoMonths: true });
 });
 
 test("a demo buyer's ledger is their purchases less their payments, with room to bid", async () => {
@@ -66,15 +68,33 @@ test.each(FRUITS)('%s has a price for every grade over 7, 30 and 90 days', async
   }
 });
 
+test('every kind of lot has a price standing, and every grade sold on most days', async () => {
+  const recent = sql`from lots where status = 'sold'
+    and closed_at > ${market.ctx.clock.now().toISOString()}::timestamptz - interval '29 days'`;
+  const kinds = await rows(sql`select count(*) as n ${recent} group by fruit, grade, size`);
+  const days = await rows(
+    sql`select count(distinct closed_at) as n ${recent} group by fruit, grade`,
+  );
+  expect(kinds.filter(({ n }) => n >= 3)).toHaveLength(7 * 3 * 4);
+  expect(days.filter(({ n }) => n >= 25)).toHaveLength(7 * 3);
+});
+
 test('lots are live at once, with photos, and soon in every mandi', async () => {
   await simulate(2);
   const [{ id }] = await liveLots();
-  const { images } = await (await signIn('buyer1')).get(`/lots/${id}`);
+  const { images, grade } = await (await signIn('buyer1')).get(`/lots/${id}`);
+  expect(grade).toBe('A');
   const replies = await Promise.all(images.map((image) => fetch(market.url + image.thumbnailUrl)));
   expect(replies.map((reply) => reply.status)).toEqual([200, 200, 200]);
 
   await simulate(24);
   expect(new Set((await liveLots()).map((lot) => lot.mandi_id)).size).toBe(7);
+});
+
+test('the operator is left sales to dispatch', async () => {
+  const waiting = await rows(sql`
+    select id from purchases where dispatch = 'awaiting' and mandi_id = ${HOME_MANDI.id}`);
+  expect(waiting.length).toBeGreaterThan(5);
 });
 
 test('rivals answer a low bid, and give up at a price that a person can pay', async () => {
@@ -123,6 +143,18 @@ test('rivals pay their debts as they go', async () => {
   await market.sell(rival, RIVAL_PAYS_AT_PAISE / 50);
   await simulate(2);
   expect(await readOutstandingPaise(market.ctx, rival.id)).toBeLessThan(RIVAL_PAYS_AT_PAISE);
+});
+
+test('with no visitors the market rests, and the next one wakes it', async () => {
+  market.jump(RESTS_AFTER_MS);
+  await simulate(70, { isVisited: false });
+  expect(await liveLots()).toEqual([]);
+  await simulate(2);
+  expect(await liveLots()).toHaveLength(2);
+});
+
+test('all of it passes the audit', async () => {
+  expect(await audit(market.ctx)).toEqual([]);
 });
 
 test("a phone is given the Wi-Fi's address rather than a bridge's", () => {

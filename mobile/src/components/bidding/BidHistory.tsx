@@ -1,7 +1,9 @@
 import { istTime, type Bid, type Lot } from '@fruit-auction/contract';
+import { useQuery } from '@tanstack/react-query';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { serverInfoQuery } from '@/api/endpoints/account';
 import { itemsOf } from '@/api/queries';
 import { QueryView } from '@/components/shared/QueryView';
 import { Button } from '@/components/ui/Button';
@@ -38,6 +40,7 @@ const BidLine = memo(function BidLine(props: { bid: Bid; mine: boolean; top: boo
 export function BidHistory({ lot }: { lot: Lot }) {
   const { t } = useTranslation('bidding');
   const { query, myBidderNo, bidCount } = useBidHistory(lot);
+  const isDemo = useQuery(serverInfoQuery).data?.mode === 'demo';
   const [lines, setLines] = useState(FIRST_LINES);
   const bids = itemsOf(query.data);
   const showMore = () => {
@@ -56,6 +59,11 @@ export function BidHistory({ lot }: { lot: Lot }) {
         bidCount > 0 && <Text variant="label">{t('history.count', { count: bidCount })}</Text>
       }
     >
+      {isDemo && (
+        <Text variant="caption" tone="muted">
+          {t('history.simulated')}
+        </Text>
+      )}
       <QueryView query={query} skeleton={skeleton} offlineBar={false}>
         {() => (
           <View testID="bid-history">

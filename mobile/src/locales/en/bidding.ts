@@ -59,6 +59,7 @@ export default {
     you: 'You',
     none: 'No bids yet',
     more: 'Earlier bids',
+    simulated: 'This is a demo: simulated rivals bid here too.',
   },
   price: {
     start: 'Start price',
