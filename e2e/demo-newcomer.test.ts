@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest';
+import { startCommand, tempFolder } from '../server/test/command';
+import { expectStanding, typePrice, shown, textOf } from './bidding-steps';
+import { expectText, openPhone } from './support';
+
+const press = (page, name) => page.getByRole('button', { name }).first().click();
+
+test('a newcomer opens the demo, outbids the simulated rivals, wins and pays', async () => {
+  const env = { DATA_DIR: tempFolder(), PORT: '0', LOT_SECONDS: '45' };
+  const page = await openPhone({ url: await startCommand(['demo'], env).url() });
+  await press(page, 'buyer1@example.com');
+  await press(page, /Royal Delicious/);
+  await expectText(page, 'simulated rivals');
+
+  // Past every rival's ceiling, yet not so high that the app asks twice.
+  await expect.poll(textOf(page, 'lot-price')).toContain('₹');
+  const rupees = Number((await textOf(page, 'lot-price')()).replace(/[^\d.]/g, ''));
+  await typePrice(page, String(Math.round(rupees * 1.3)));
+  await shown(page, 'confirm-bid').click();
+  await expectStanding(page, 'Leading');
+  await expect.poll(textOf(page, 'standing'), { timeout: 90_000 }).toMatch(/won/i);
+
+  await page.goto('/ledger');
+  await press(page, 'Pay now');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('5000');
+  const [sheet] = await Promise.all([page.waitForEvent('popup'), press(page, 'Pay ₹5,000.00')]);
+  // The window closes under the click, which the driver may report as a failure of the click.
+  await Promise.all([sheet.waitForEvent('close'), press(sheet, /^Pay$/).catch(String)]);
+  await expectText(page, 'Payment successful');
+}, 600_000);
