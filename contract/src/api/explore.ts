@@ -68,13 +68,13 @@ const gridCell = offerCounts.extend({
 export type GridCell = z.output<typeof gridCell>;
 
 /** What sold lots fetched. `price` is null below `MIN_SALES_FOR_PRICE`. */
-const salesSummary = z.object({
+const saleFigures = z.object({
   sales: z.number(),
   price: z
     .object({ paisePerKg: z.number(), lowPaisePerKg: z.number(), highPaisePerKg: z.number() })
     .nullable(),
 });
-export type SalesSummary = z.output<typeof salesSummary>;
+export type SaleFigures = z.output<typeof saleFigures>;
 
 export const priceQuery = lotFilters.omit({ grade: true }).extend({
   fruit: fruitName,
@@ -82,12 +82,12 @@ export const priceQuery = lotFilters.omit({ grade: true }).extend({
 });
 export type PriceQuery = z.output<typeof priceQuery>;
 
-export const gradePrices = salesSummary.extend({
+export const gradePrices = saleFigures.extend({
   grade: z.enum(tradedGrades),
   /** Only days with a sale, oldest first. */
   days: z.array(z.object({ day: z.string(), sales: z.number(), paisePerKg: z.number() })),
   /** Cheapest first. */
-  mandis: z.array(salesSummary.extend({ mandi: mandiSummary })),
+  mandis: z.array(saleFigures.extend({ mandi: mandiSummary })),
 });
 export type GradePrices = z.output<typeof gradePrices>;
 
@@ -177,7 +177,7 @@ export const exploreRoutes = defineRoutes({
     path: '/lots/:id/recent-sales',
     summary: 'What other lots of the same fruit, grade and size sold for in the last 30 days',
     params: idParams,
-    reply: salesSummary,
+    reply: saleFigures,
   },
   similarLots: {
     ...read,

@@ -2,10 +2,8 @@ import { API_BASE } from '@fruit-auction/contract';
 import axios from 'axios';
 import { SERVER_ORIGIN } from '@/constants/server';
 
-export const API_URL = SERVER_ORIGIN + API_BASE;
-
 export const http = axios.create({
-  baseURL: API_URL,
+  baseURL: SERVER_ORIGIN + API_BASE,
   timeout: 12_000,
   // A list goes as `fruit=A&fruit=B`, without brackets.
   paramsSerializer: { indexes: null },

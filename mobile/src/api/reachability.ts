@@ -11,7 +11,7 @@ let watching = false;
 let probing = false;
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
 
-export function markReachable(): void {
+function markReachable(): void {
   clearTimeout(nextProbe);
   onlineManager.setOnline(true);
 }

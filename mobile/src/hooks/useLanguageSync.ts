@@ -3,12 +3,12 @@ import { useEffect } from 'react';
 import { call } from '@/api/client';
 import { useOnline } from '@/stores/network';
 import { usePreferences } from '@/stores/preferences';
-import { currentSession, updateUser } from '@/stores/session';
+import { currentSession, replaceUser } from '@/stores/session';
 
 /** Changes nothing else: an approval may arrive while the request is under way. */
 function noteLanguage(language: Language): void {
   const user = currentSession()?.user;
-  if (user) updateUser({ ...user, language });
+  if (user) replaceUser({ ...user, language });
 }
 
 /**

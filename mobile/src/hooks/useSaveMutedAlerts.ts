@@ -2,9 +2,8 @@ import { accountRoutes, type AlertGroup } from '@fruit-auction/contract';
 import { useMutation } from '@tanstack/react-query';
 import { call } from '@/api/client';
 import { markStale } from '@/api/queries';
-import { toast } from '@/stores/overlays';
-import { updateUser } from '@/stores/session';
-import { describeError } from '@/utils/describeError';
+import { replaceUser } from '@/stores/session';
+import { toastError } from '@/utils/toastError';
 
 export function useSaveMutedAlerts() {
   return useMutation({
@@ -12,8 +11,8 @@ export function useSaveMutedAlerts() {
       call(accountRoutes.saveSettings, { body: { mutedAlerts } }),
     // Quick taps must reach the server in order, since each sends the whole list.
     scope: { id: 'mutedAlerts' },
-    onSuccess: updateUser,
-    onError: (error) => toast({ title: describeError(error), tone: 'danger' }),
+    onSuccess: replaceUser,
+    onError: toastError(),
     onSettled: () => markStale('account'),
   });
 }

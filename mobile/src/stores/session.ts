@@ -33,7 +33,7 @@ export function setSession(session: SignedIn | null): Promise<unknown> {
   return vaultWrites;
 }
 
-export function updateUser(user: User): void {
+export function replaceUser(user: User): void {
   const session = currentSession();
   if (session?.user.id === user.id) void setSession({ ...session, user });
 }

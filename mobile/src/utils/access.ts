@@ -1,8 +1,8 @@
 import type { User } from '@fruit-auction/contract';
 
-type Standing = 'visitor' | 'newcomer' | User['role'];
+type Audience = 'visitor' | 'newcomer' | User['role'];
 
-const homes: Record<Standing, string> = {
+const homes: Record<Audience, string> = {
   visitor: '/sign-in',
   newcomer: '/profile-setup',
   buyer: '/catalogue',
@@ -11,7 +11,7 @@ const homes: Record<Standing, string> = {
 };
 
 /** By the first folder under `app/`. Any other folder is open to every role. */
-const folderOwners: Record<string, Standing> = {
+const folderOwners: Record<string, Audience> = {
   '(auth)': 'visitor',
   '(setup)': 'newcomer',
   '(buyer)': 'buyer',
@@ -19,18 +19,18 @@ const folderOwners: Record<string, Standing> = {
   admin: 'admin',
 };
 
-function standingOf(user: User | undefined): Standing {
+function audienceOf(user: User | undefined): Audience {
   if (!user) return 'visitor';
   return user.role === 'buyer' && !user.profile ? 'newcomer' : user.role;
 }
 
 export function homeOf(user: User | undefined): string {
-  return homes[standingOf(user)];
+  return homes[audienceOf(user)];
 }
 
 export function mayOpen(user: User | undefined, routeName: string): boolean {
   if (routeName === 'index') return false;
-  const standing = standingOf(user);
+  const audience = audienceOf(user);
   const owner = folderOwners[routeName.split('/')[0] ?? ''];
-  return owner ? owner === standing : standing !== 'visitor' && standing !== 'newcomer';
+  return owner ? owner === audience : audience !== 'visitor' && audience !== 'newcomer';
 }

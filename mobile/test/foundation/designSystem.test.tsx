@@ -47,7 +47,9 @@ test('the chosen theme colours text, and a hero block takes the opposite', async
   await renderScreen(
     <>
       <Text>page</Text>
-      <HeroBlock title="hero" />
+      <HeroBlock onPress={jest.fn()}>
+        <Text>hero</Text>
+      </HeroBlock>
     </>,
   );
   const colors = () => ['page', 'hero'].map((text) => styleOf(text).color.toUpperCase());

@@ -9,7 +9,7 @@ import {
   type Lot,
   type PriceHistory,
   type PriceQuery,
-  type SalesSummary,
+  type SaleFigures,
   type TradedGrade,
 } from '@fruit-auction/contract';
 import { and, ne, sql, type SQL } from 'drizzle-orm';
@@ -21,7 +21,7 @@ import { mandiSummaryOf } from '../market/mandis';
 import { matching, paisePerKgSql, soldBetween } from './lot-sql';
 
 /** One grade's sales on one day, at one mandi or, with neither, over the whole period. */
-interface SalesGroup extends NonNullable<SalesSummary['price']> {
+interface SalesGroup extends NonNullable<SaleFigures['price']> {
   grade: TradedGrade;
   dayStartMs: number | null;
   mandi: Lot['mandi'] | null;
@@ -53,7 +53,7 @@ function groupSales(ctx: Context, { from, to }: { from: string; to: string }, wh
   );
 }
 
-function summaryOf(group: SalesGroup | undefined): SalesSummary {
+function summaryOf(group: SalesGroup | undefined): SaleFigures {
   const sales = group?.sales ?? 0;
   return { sales, price: group && sales >= MIN_SALES_FOR_PRICE ? group : null };
 }

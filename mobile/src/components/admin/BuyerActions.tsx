@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import { useOnline } from '@/stores/network';
-import { confirm, toast } from '@/stores/overlays';
-import { describeError } from '@/utils/describeError';
+import { confirm } from '@/stores/overlays';
+import { toastError } from '@/utils/toastError';
 import { LimitSheet } from './LimitSheet';
 
 export function BuyerActions({ buyer }: { buyer: BuyerAccount }) {
@@ -16,7 +16,7 @@ export function BuyerActions({ buyer }: { buyer: BuyerAccount }) {
   const [sheet, setSheet] = useState<{ approving: boolean }>();
   const change = useAction(adminRoutes.changeBuyer, {
     stale: ['admin'],
-    onError: (error) => toast({ title: describeError(error), tone: 'danger' }),
+    onError: toastError(),
   });
   const approving = buyer.status !== 'approved';
 

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { buyersQuery } from '@/api/endpoints/admin';
 import { PagedList } from '@/components/shared/PagedList';
 import { Screen } from '@/components/shared/Screen';
-import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Money } from '@/components/ui/Money';
+import { OneOfChips } from '@/components/ui/OneOfChips';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
@@ -47,6 +47,11 @@ export function BuyersScreen() {
     placeholderData: keepPreviousData,
   });
   const pendingCount = buyers.data?.pages[0]?.pendingCount || undefined;
+  const statuses = buyerStatuses.map((value) => ({
+    value,
+    label: t(`status.${value}`),
+    ...(value === 'pending' && pendingCount && { count: pendingCount, dot: 'warning' as const }),
+  }));
   const showAll = () => {
     setTyped('');
     setStatus(undefined);
@@ -69,18 +74,7 @@ export function BuyersScreen() {
         onChangeText={setTyped}
         className="px-gutter"
       />
-      <ChipStrip className="border-b border-border py-3">
-        {[undefined, ...buyerStatuses].map((option) => (
-          <Chip
-            key={option ?? 'all'}
-            label={option ? t(`status.${option}`) : t('common:all')}
-            selected={option === status}
-            count={option === 'pending' ? pendingCount : undefined}
-            dot={option === 'pending' && pendingCount ? 'warning' : undefined}
-            onPress={() => setStatus(option)}
-          />
-        ))}
-      </ChipStrip>
+      <OneOfChips options={statuses} value={status} onChange={setStatus} />
       <PagedList
         query={buyers}
         renderItem={(buyer) => <BuyerRow buyer={buyer} />}

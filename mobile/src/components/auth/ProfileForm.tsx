@@ -10,7 +10,7 @@ import { Bone, Skeleton } from '@/components/ui/Skeleton';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useZodForm } from '@/hooks/useZodForm';
-import { updateUser, useUser } from '@/stores/session';
+import { replaceUser, useUser } from '@/stores/session';
 
 const BLANK = { businessName: '', gstNo: '', contactName: '', homeMandiIds: [] };
 
@@ -25,7 +25,7 @@ export function ProfileForm({ onSaved }: { onSaved?: () => void }) {
     stale: ['account', 'catalogue'],
     onSuccess: (user) => {
       allowLeaving();
-      updateUser(user);
+      replaceUser(user);
       onSaved?.();
     },
   });

@@ -2,7 +2,6 @@ import {
   formatRupees,
   minimumBidPaise,
   parseRupees,
-  plainRupees,
   pricePaise,
   typed,
 } from '@fruit-auction/contract';
@@ -18,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { useBidSubmission } from '@/hooks/useBidSubmission';
 import { bidStateOf, type BidContext } from '@/utils/bidState';
 import { describeRefusal } from '@/utils/describeError';
+import { rupeesToType } from '@/utils/rupeesToType';
 import { BidCost } from './BidCost';
 import { bidReason } from './bidReason';
 import { Countdown } from './Countdown';
@@ -27,8 +27,6 @@ import { CreditShortfall } from './CreditShortfall';
 const DOUBLE_TAP_MS = 300;
 
 const bidForm = z.object({ pricePerCratePaise: typed(parseRupees, pricePaise) });
-
-const asTyped = (paise: number) => plainRupees(paise).replace(/\.00$/, '');
 
 interface BidSheetProps {
   context: BidContext;
@@ -41,7 +39,7 @@ interface BidSheetProps {
 export function BidSheet({ context, offeredPaise, onClose }: BidSheetProps) {
   const { t } = useTranslation(['bidding', 'common']);
   const { lot, underWay } = context;
-  const [text, setText] = useState(offeredPaise === null ? '' : asTyped(offeredPaise));
+  const [text, setText] = useState(offeredPaise === null ? '' : rupeesToType(offeredPaise));
   const [highBidAtOpening] = useState(lot.pricePerCratePaise);
   const [armed, setArmed] = useState(false);
   const { submit, refused } = useBidSubmission(lot, onClose);
@@ -109,7 +107,7 @@ export function BidSheet({ context, offeredPaise, onClose }: BidSheetProps) {
         editable={!underWay}
         autoFocus={offeredPaise === null}
         selectTextOnFocus
-        placeholder={asTyped(minimumPaise)}
+        placeholder={rupeesToType(minimumPaise)}
         error={text.trim() ? parsed.error?.issues[0]?.message : undefined}
         trailing={
           <Button
@@ -118,7 +116,7 @@ export function BidSheet({ context, offeredPaise, onClose }: BidSheetProps) {
             size="small"
             disabled={Boolean(underWay)}
             onPress={() =>
-              setText(asTyped(isTooLow ? minimumPaise : price + lot.minIncrementPaise))
+              setText(rupeesToType(isTooLow ? minimumPaise : price + lot.minIncrementPaise))
             }
             className="-mr-2.5"
           />

@@ -70,7 +70,7 @@ interface LotSpotlightProps {
   showOrigin?: boolean;
 }
 
-export function LotSpotlight({ lot: fetched, showOrigin }: LotSpotlightProps) {
+function LotSpotlight({ lot: fetched, showOrigin }: LotSpotlightProps) {
   const { t } = useTranslation(['catalogue', 'common']);
   const lot = useLiveLot(fetched);
   const isApproved = useUser().buyerStatus === 'approved';

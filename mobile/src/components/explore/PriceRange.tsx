@@ -1,8 +1,8 @@
-import { formatRupees, type SalesSummary } from '@fruit-auction/contract';
+import { formatRupees, type SaleFigures } from '@fruit-auction/contract';
 import i18next from 'i18next';
 import { View } from 'react-native';
 
-type Price = NonNullable<SalesSummary['price']>;
+type Price = NonNullable<SaleFigures['price']>;
 
 export function priceRangeText({ lowPaisePerKg, highPaisePerKg }: Price): string {
   const [low, high] = [lowPaisePerKg, highPaisePerKg].map(formatRupees);

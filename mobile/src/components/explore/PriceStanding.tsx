@@ -3,7 +3,7 @@ import {
   lotPaisePerKg,
   RECENT_SALES_DAYS,
   type Lot,
-  type SalesSummary,
+  type SaleFigures,
 } from '@fruit-auction/contract';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -55,7 +55,7 @@ function RecentSales({ lot }: { lot: Lot }) {
   );
 }
 
-function Standing(props: { lot: Lot; recent: SalesSummary }) {
+function Standing(props: { lot: Lot; recent: SaleFigures }) {
   const { t } = useTranslation('explore');
   const lot = useLiveLot(props.lot);
   const { sales, price } = props.recent;

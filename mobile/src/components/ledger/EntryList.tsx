@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import type { buyerLedgerQuery, ledgerQuery } from '@/api/endpoints/payments';
 import { OfflineBar } from '@/components/shared/OfflineBar';
 import { PagedList } from '@/components/shared/PagedList';
+import { OneOfChips } from '@/components/ui/OneOfChips';
 import { BalanceSkeleton } from './Balance';
 import { EntryRow } from './EntryRow';
-import { OneOfChips } from './OneOfChips';
 
 type LedgerQuery = ReturnType<typeof ledgerQuery | typeof buyerLedgerQuery>;
 

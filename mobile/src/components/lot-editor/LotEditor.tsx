@@ -16,7 +16,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useOnline } from '@/stores/network';
 import { confirm, toast } from '@/stores/overlays';
-import { describeError } from '@/utils/describeError';
+import { toastError } from '@/utils/toastError';
 import { LotFields } from './LotFields';
 import { lotForm, lotFormValues } from './lotForm';
 import { PhotoTray } from './PhotoTray';
@@ -58,7 +58,7 @@ export function LotEditor({ session, lot, previous, onNext }: LotEditorProps) {
       tray.discardUnsent();
       leave();
     },
-    onError: (error) => toast({ tone: 'danger', title: describeError(error) }),
+    onError: toastError(),
   });
 
   const save = (andNext: boolean) =>

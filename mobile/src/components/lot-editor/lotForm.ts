@@ -3,12 +3,12 @@ import {
   parseCount,
   parseKg,
   parseRupees,
-  plainRupees,
   typed,
   type Lot,
 } from '@fruit-auction/contract';
 import type { Control, DefaultValues } from 'react-hook-form';
 import type { z } from 'zod';
+import { rupeesToType } from '@/utils/rupeesToType';
 
 const { crates, netWeightKg, startPricePaise, minIncrementPaise } = lotInput.shape;
 
@@ -21,8 +21,6 @@ export const lotForm = lotInput.extend({
 
 type Typed = z.input<typeof lotForm>;
 export type LotFormControl = Control<Typed, unknown, z.output<typeof lotForm>>;
-
-const rupeesToType = (paise: number) => plainRupees(paise).replace(/\.00$/, '');
 
 export function lotFormValues(lot: Lot | undefined): DefaultValues<Typed> {
   return {

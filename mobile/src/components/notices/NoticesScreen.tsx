@@ -14,11 +14,10 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { softFillOf } from '@/constants/tones';
 import { useAction } from '@/hooks/useAction';
-import { toast } from '@/stores/overlays';
 import { classes } from '@/utils/classes';
 import { formatWhen } from '@/utils/dates';
-import { describeError } from '@/utils/describeError';
 import { describeNotice } from '@/utils/notices';
+import { toastError } from '@/utils/toastError';
 
 function NoticeRow({ notice }: { notice: Notice }) {
   const { t } = useTranslation('notices');
@@ -51,7 +50,7 @@ export function NoticesScreen() {
   const query = useInfiniteQuery(noticesQuery);
   const markRead = useAction(noticeRoutes.markRead, {
     stale: ['notices'],
-    onError: (error) => toast({ title: describeError(error), tone: 'danger' }),
+    onError: toastError(),
   });
   const markAll = Boolean(query.data?.pages[0]?.unreadCount) && (
     <Button

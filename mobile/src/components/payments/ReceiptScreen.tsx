@@ -12,9 +12,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useAction } from '@/hooks/useAction';
 import { useCheckout } from '@/hooks/useCheckout';
 import { useOnline } from '@/stores/network';
-import { confirm, toast } from '@/stores/overlays';
+import { confirm } from '@/stores/overlays';
 import { useUser } from '@/stores/session';
-import { describeError } from '@/utils/describeError';
+import { toastError } from '@/utils/toastError';
 import { retryHref, standingOfPayment } from './paymentText';
 import { Receipt, receiptText } from './Receipt';
 
@@ -24,7 +24,7 @@ function BuyerActions({ payment }: { payment: PaymentDetail }) {
   const checkout = useCheckout();
   const cancel = useAction(paymentRoutes.cancel, {
     stale: ['payments'],
-    onError: (error) => toast({ title: describeError(error), tone: 'danger' }),
+    onError: toastError(),
   });
   if (payment.status === 'failed') {
     const retry = () => router.push(retryHref(payment));

@@ -44,7 +44,7 @@ export function PagedList<Item, Row extends { id: string } = Item & { id: string
     return toRows ? toRows(items) : (items as unknown as Row[]);
   }, [query.data, toRows]);
 
-  const loadMore = () => {
+  const readNextPage = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   };
 
@@ -58,7 +58,7 @@ export function PagedList<Item, Row extends { id: string } = Item & { id: string
         keyboardShouldPersistTaps="handled"
         // Anchoring would keep a new first row out of sight above the old one.
         maintainVisibleContentPosition={NO_ANCHORING}
-        onEndReached={loadMore}
+        onEndReached={readNextPage}
         onEndReachedThreshold={1}
         ListHeaderComponent={header}
         ListEmptyComponent={
@@ -72,7 +72,7 @@ export function PagedList<Item, Row extends { id: string } = Item & { id: string
           <View className="pb-8">
             {query.isFetchingNextPage && <RowsSkeleton rows={2} />}
             {query.isFetchNextPageError && (
-              <Button label={t('tryAgain')} variant="ghost" size="small" onPress={loadMore} />
+              <Button label={t('tryAgain')} variant="ghost" size="small" onPress={readNextPage} />
             )}
           </View>
         }

@@ -9,7 +9,6 @@ import { Banner } from './Banner';
 import { Choice, MultiChoice } from './Choice';
 import { DateTimeField } from './DateTimeField';
 import type { DateTimeFieldProps } from './dateTimeValue';
-import { Dropdown } from './Dropdown';
 import { Field, type FieldProps } from './Field';
 import type { FieldFrameProps } from './FieldFrame';
 import { MoneyField } from './MoneyField';
@@ -56,12 +55,6 @@ export function FormMultiChoice<Values extends FieldValues, Output>(
   props: Bound<Values, Output> & OptionsProps,
 ) {
   return <MultiChoice {...props} {...useBinding(props).picker} />;
-}
-
-export function FormDropdown<Values extends FieldValues, Output>(
-  props: Bound<Values, Output> & OptionsProps & { placeholder?: string },
-) {
-  return <Dropdown {...props} {...useBinding(props).picker} />;
 }
 
 export function FormDateTime<Values extends FieldValues, Output>(

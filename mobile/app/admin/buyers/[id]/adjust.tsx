@@ -1,1 +1,1 @@
-export { AdjustScreen as default } from '@/components/ledger/AdjustScreen';
+export { AdjustmentScreen as default } from '@/components/ledger/AdjustmentScreen';

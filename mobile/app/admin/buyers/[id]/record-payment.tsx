@@ -1,1 +1,1 @@
-export { RecordPaymentScreen as default } from '@/components/payments/RecordPaymentScreen';
+export { OfflinePaymentScreen as default } from '@/components/payments/OfflinePaymentScreen';

@@ -16,7 +16,7 @@ import { EntryForm } from './EntryForm';
 
 const adjustForm = adjustmentInput.extend({ amountPaise: typed(parseRupees, amountPaise) });
 
-export function AdjustScreen() {
+export function AdjustmentScreen() {
   const { t } = useTranslation('payments');
   const { id } = useLocalSearchParams<{ id: string }>();
   const form = useZodForm(adjustForm, { side: 'credit', amountPaise: '', reason: '' });

@@ -22,7 +22,7 @@ import { slotValues } from '@/utils/describeError';
 
 const recordForm = offlinePaymentInput.extend({ amountPaise: typed(parseRupees, amountPaise) });
 
-export function RecordPaymentScreen() {
+export function OfflinePaymentScreen() {
   const { t } = useTranslation('payments');
   const { id } = useLocalSearchParams<{ id: string }>();
   const form = useZodForm(recordForm, { amountPaise: '', method: 'cash', reference: '' });

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipStrip } from '@/components/ui/Chip';
-import type { Option } from '@/components/ui/option';
+import type { StatusTone } from '@/constants/tones';
+import { Chip, ChipStrip } from './Chip';
+import type { Option } from './option';
 
 interface OneOfChipsProps<Value extends string> {
-  options: readonly Option<Value>[];
+  options: readonly (Option<Value> & { count?: number; dot?: StatusTone })[];
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
 }
@@ -13,11 +14,11 @@ export function OneOfChips<Value extends string>(props: OneOfChipsProps<Value>) 
   const { t } = useTranslation();
   return (
     <ChipStrip className="border-b border-border py-3">
-      {[{ value: undefined, label: t('all') }, ...props.options].map(({ value, label }) => (
+      {[{ value: undefined, label: t('all') }, ...props.options].map(({ value, ...chip }) => (
         <Chip
-          key={label}
+          key={chip.label}
           exclusive
-          label={label}
+          {...chip}
           selected={value === props.value}
           onPress={() => props.onChange(value)}
         />
