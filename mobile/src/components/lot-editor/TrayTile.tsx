@@ -43,12 +43,18 @@ export function TrayTile({ photo, index, total, sidePx, onPress }: TrayTileProps
   return (
     <Pressable
       role="button"
-      aria-label={[photoName(photo.label, index, total), cover, status].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       className="gap-1 active:opacity-70"
       style={{ width: sidePx }}
     >
-      <View className="justify-between bg-muted" style={{ height: sidePx }}>
+      <View
+        role="img"
+        aria-label={[photoName(photo.label, index, total), cover, status]
+          .filter(Boolean)
+          .join(', ')}
+        className="justify-between bg-muted"
+        style={{ height: sidePx }}
+      >
         <TrayPicture photo={photo} />
         <View className="self-start bg-primary px-2 py-1">
           <Text variant="label" tone="inverse">

@@ -8,6 +8,8 @@ import {
 } from 'react-native-reanimated-carousel';
 
 const SWIPE_SLOP_PX = 10;
+/** How long a flick is taken to carry on at its speed. */
+const FLICK_SECONDS = 0.12;
 
 interface PhotoPagerProps {
   images: LotImage[];
@@ -39,6 +41,9 @@ export function PhotoPager({ images, index, onIndex, size, locked, children }: P
       keyExtractor={({ id }) => id}
       defaultIndex={index}
       loop={false}
+      // The default, `page`, springs back from any drag that pauses before the finger lifts.
+      snapMode="nearest"
+      snapMomentum={FLICK_SECONDS}
       scrollEnabled={!locked && images.length > 1}
       onConfigurePanGesture={sidewaysOnly}
       onSnapToItem={onIndex}

@@ -1,8 +1,10 @@
 import { useEffect, useId, type PropsWithChildren } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useScheme } from '@/hooks/usePalette';
 import { useOverlays } from '@/stores/overlays';
 import { OverlayHost } from './OverlayHost';
+import { SchemeScope } from './SchemeScope';
 
 interface LayerProps extends PropsWithChildren {
   label: string;
@@ -12,6 +14,7 @@ interface LayerProps extends PropsWithChildren {
 /** A full-screen modal, open while mounted, in which gestures, toasts and questions still work. */
 export function Layer({ label, onClose, children }: LayerProps) {
   const id = useId();
+  const scheme = useScheme();
   useEffect(() => {
     useOverlays.setState(({ layerIds }) => ({ layerIds: [...layerIds, id] }));
     return () =>
@@ -28,8 +31,11 @@ export function Layer({ label, onClose, children }: LayerProps) {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
-        {children}
-        <OverlayHost layerId={id} />
+        {/* On the web a modal is drawn outside its parent, and would lose a forced scheme. */}
+        <SchemeScope scheme={scheme} style={{ flex: 1 }}>
+          {children}
+          <OverlayHost layerId={id} />
+        </SchemeScope>
       </GestureHandlerRootView>
     </Modal>
   );
