@@ -28,9 +28,13 @@ export function homeOf(user: User | undefined): string {
   return homes[audienceOf(user)];
 }
 
+/** Signed in and, for a buyer, past Profile setup. */
+export function hasEntered(user: User | undefined): boolean {
+  return !['visitor', 'newcomer'].includes(audienceOf(user));
+}
+
 export function mayOpen(user: User | undefined, routeName: string): boolean {
   if (routeName === 'index') return false;
-  const audience = audienceOf(user);
   const owner = folderOwners[routeName.split('/')[0] ?? ''];
-  return owner ? owner === audience : audience !== 'visitor' && audience !== 'newcomer';
+  return owner ? owner === audienceOf(user) : hasEntered(user);
 }

@@ -69,6 +69,31 @@ test("a demo server's accounts sign in with one tap", async () => {
   expect(app.getPathname()).toBe('/catalogue');
 });
 
+describe('a link opened while signed out', () => {
+  async function signIn() {
+    await act(() => setSession(fakeApi.session()));
+    await passTime(200);
+  }
+
+  test('opens after signing in, and only once', async () => {
+    const app = await renderRoutes(routes, { url: '/pay?amountPaise=500', user: null });
+    expect(app.getPathname()).toBe('/sign-in');
+    await signIn();
+    expect(app.getPathnameWithParams()).toBe('/pay?amountPaise=500');
+
+    await act(() => setSession(null));
+    await passTime(200);
+    await signIn();
+    expect(app.getPathname()).toBe('/catalogue');
+  });
+
+  test("leads home when it is another role's", async () => {
+    const app = await renderRoutes(routes, { url: '/admin/buyers', user: null });
+    await signIn();
+    expect(app.getPathname()).toBe('/catalogue');
+  });
+});
+
 test('profile setup names each mistake, then saves and opens the Catalogue', async () => {
   fakeApi.on(accountRoutes.saveProfile, () => (fakeApi.user = aBuyer({ buyerStatus: 'pending' })));
   const app = await renderRoutes(routes, { url: '/', user: newcomer });

@@ -1,28 +1,33 @@
-import { router, Stack, useIsFocused } from 'expo-router';
-import { useEffect, type PropsWithChildren } from 'react';
+import { Stack } from 'expo-router';
+import { useRef, useState, type PropsWithChildren, type RefObject } from 'react';
 import { useSession } from '@/stores/session';
-import { homeOf, mayOpen } from '@/utils/access';
+import { mayOpen } from '@/utils/access';
 import { RestWhileCovered } from './RestWhileCovered';
+import { TurnAway } from './TurnAway';
 
-function RoleGate({ routeName, children }: PropsWithChildren<{ routeName: string }>) {
+interface RoleGateProps extends PropsWithChildren {
+  routeName: string;
+  awaitedLinkRef: RefObject<string | null>;
+}
+
+function RoleGate({ routeName, awaitedLinkRef, children }: RoleGateProps) {
   const allowed = useSession(({ session }) => mayOpen(session?.user, routeName));
-  const home = useSession(({ session }) => homeOf(session?.user));
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (allowed || !focused) return;
-    // Back must not lead to the screens of whoever was signed in before.
-    if (router.canDismiss()) router.dismissAll();
-    router.replace(home);
-  }, [allowed, focused, home]);
-  return allowed ? <RestWhileCovered>{children}</RestWhileCovered> : null;
+  const [wasShown] = useState(allowed);
+  if (!allowed) return <TurnAway awaitedLinkRef={awaitedLinkRef} wasShown={wasShown} />;
+  return <RestWhileCovered>{children}</RestWhileCovered>;
 }
 
 /** One stack for every role, so Back and `dismissTo` work across folders. */
 export function AppStack() {
+  const awaitedLinkRef = useRef<string>(null);
   return (
     <Stack
       screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => <RoleGate routeName={route.name}>{children}</RoleGate>}
+      screenLayout={({ route, children }) => (
+        <RoleGate routeName={route.name} awaitedLinkRef={awaitedLinkRef}>
+          {children}
+        </RoleGate>
+      )}
     />
   );
 }
