@@ -7,15 +7,22 @@ import { aLot, anImage, anOperator, MANDI } from '../support/fixtures';
 import { passTime, renderScreen } from '../support/render';
 import { accept, phone, refusal } from './fakePhone';
 
-const SESSION = { id: 'session', fruit: 'Apple', mandi: MANDI, status: 'scheduled', nextLotNo: 4 };
+const SESSION = {
+  id: 'session',
+  fruit: 'Apple',
+  mandi: MANDI,
+  mandiId: MANDI.id,
+  status: 'scheduled',
+  nextLotNo: 4,
+};
 
 function EditorWithQueue() {
   useUploadQueue();
   return <LotEditorScreen />;
 }
 
-function openEditor(lot?) {
-  fakeApi.on(catalogueRoutes.session, SESSION);
+function openEditor(lot?, session = SESSION) {
+  fakeApi.on(catalogueRoutes.session, session);
   fakeApi.on(catalogueRoutes.suggestions, { fruits: [], varieties: [] });
   fakeApi.on(catalogueRoutes.lot, lot);
   fakeApi.on(catalogueRoutes.createLot, ({ body }) => aLot({ ...body, id: 'new', lotNo: 4 }));
@@ -153,6 +160,12 @@ test('a retake shows its progress in the old place, and after a refusal can be r
   await press('Try again');
   expect(phone.sent.map(({ query }) => query.replaces)).toEqual(['a', 'a']);
   expect(phone.waitingFiles()).toEqual([]);
+});
+
+test("another mandi's session offers no form", async () => {
+  await openEditor(undefined, { ...SESSION, mandiId: 'elsewhere' });
+  expect(screen.getByText('This session is at another mandi')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Variety')).toBeNull();
 });
 
 test('a live lot cannot be edited', async () => {

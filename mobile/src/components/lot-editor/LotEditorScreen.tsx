@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { QueryFallback } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { DetailSkeleton } from '@/components/skeletons/DetailSkeleton';
+import { useUser } from '@/stores/session';
 import { LotEditor } from './LotEditor';
 
 export function LotEditorScreen() {
@@ -16,6 +17,7 @@ export function LotEditorScreen() {
   const { sessionId = '', lotId = '' } = useLocalSearchParams<Record<string, string>>();
   const session = useQuery({ ...sessionQuery(sessionId), enabled: sessionId !== '' });
   const lot = useQuery({ ...lotQuery(lotId), enabled: lotId !== '', refetchOnMount: 'always' });
+  const { mandiId } = useUser();
   const [previous, setPrevious] = useState<Lot>();
 
   const framed = (content: ReactNode) => (
@@ -23,7 +25,7 @@ export function LotEditorScreen() {
       {content}
     </Screen>
   );
-  const notice = (reason: 'frozen' | 'closed' | 'noSession') =>
+  const notice = (reason: 'frozen' | 'closed' | 'noSession' | 'otherMandi') =>
     framed(
       <EmptyState
         icon="lock"
@@ -38,6 +40,7 @@ export function LotEditorScreen() {
 
   if (!sessionId) return notice('noSession');
   if (!session.data) return framed(<QueryFallback query={session} skeleton={<DetailSkeleton />} />);
+  if (session.data.mandiId !== mandiId) return notice('otherMandi');
   // The form starts from what it is first given, and a cached copy would undo a colleague's edit.
   if (lotId && !(lot.data && lot.isFetchedAfterMount)) {
     return framed(<QueryFallback query={lot} skeleton={<DetailSkeleton />} />);

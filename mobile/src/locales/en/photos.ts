@@ -77,6 +77,10 @@ export default {
       message: 'Its details and photos are fixed once it leaves draft.',
     },
     closed: { title: 'This session has closed', message: 'List the fruit in a new session.' },
+    otherMandi: {
+      title: 'This session is at another mandi',
+      message: 'Only its own operators can list lots in it.',
+    },
     noSession: { title: 'No session chosen', message: 'Open a session to add lots to it' },
   },
   errors: {
