@@ -1,4 +1,4 @@
-import { formatRupees, MIN_PAYMENT_PAISE, type BidRefusal } from '@fruit-auction/contract';
+import { formatRupees, nearestPayablePaise, type BidRefusal } from '@fruit-auction/contract';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ export function CreditShortfall({ lotId, refusal, onLeave }: CreditShortfallProp
   const market = useQuery(marketDetailsQuery).data;
   const { shortfallPaise = 0, heldPaise = 0, outstandingPaise = 0 } = refusal;
   const payingCovers = outstandingPaise >= shortfallPaise;
-  const amountPaise = Math.min(Math.max(shortfallPaise, MIN_PAYMENT_PAISE), outstandingPaise);
+  const amountPaise = nearestPayablePaise(shortfallPaise, outstandingPaise);
   const contact = [market?.name ?? t('shortfall.theMarket'), market?.phone]
     .filter(Boolean)
     .join(', ');

@@ -40,9 +40,9 @@ export function LedgerScreen() {
                 }
                 onPress={() => router.push('/pay')}
               />
-              <View className="flex-row gap-2">
+              <View className="flex-row flex-wrap gap-2">
                 <Button
-                  className="flex-1"
+                  className="grow"
                   variant="secondary"
                   size="small"
                   icon="credit-card"

@@ -34,7 +34,7 @@ function Tab({ destination: { icon, label, raised }, selected, onPress }: TabPro
       className="min-h-16 flex-1 items-center justify-end gap-0.5 pb-1.5 active:opacity-70"
     >
       {raised ? (
-        <View className="-mt-5 h-14 w-14 items-center justify-center rounded-full border-4 border-background bg-primary">
+        <View className="-mt-1.5 h-11 w-11 items-center justify-center rounded-full bg-primary">
           <Icon name={icon} size={22} tone="inverse" />
         </View>
       ) : (

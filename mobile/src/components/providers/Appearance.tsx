@@ -4,6 +4,7 @@ import { useLayoutEffect, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 import { palettes, type Scheme } from '@/constants/palette';
 import { SchemeContext } from '@/hooks/usePalette';
+import { applyLanguage } from '@/lib/applyLanguage';
 import { applyTheme } from '@/lib/applyTheme';
 import { usePreferences } from '@/stores/preferences';
 
@@ -14,10 +15,12 @@ const navigationThemes = {
 
 export function Appearance({ children }: PropsWithChildren) {
   const choice = usePreferences((preferences) => preferences.theme);
+  const language = usePreferences((preferences) => preferences.language);
   const system: Scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? system : choice;
 
   useLayoutEffect(() => applyTheme(choice, scheme), [choice, scheme]);
+  useLayoutEffect(() => applyLanguage(language), [language]);
 
   return (
     <SchemeContext value={scheme}>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fetchDocument } from '@/api/documents';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useOnline } from '@/stores/network';
@@ -25,7 +25,14 @@ export function StatementButton() {
   const title = t('statement.title');
   return (
     <>
-      <IconButton icon="file-text" label={title} onPress={() => setOpen(true)} />
+      <Button
+        className="grow"
+        variant="secondary"
+        size="small"
+        icon="file-text"
+        label={title}
+        onPress={() => setOpen(true)}
+      />
       <Sheet
         visible={open}
         title={title}

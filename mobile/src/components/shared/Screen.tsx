@@ -52,7 +52,7 @@ export function Screen(props: ScreenProps) {
         )}
         {footer ? (
           <View
-            className={classes('gap-2 border-t border-border px-gutter py-3', inTabs && 'pb-6')}
+            className={classes('gap-2 border-t border-border px-gutter py-3', inTabs && 'pb-5')}
           >
             {footer}
           </View>
