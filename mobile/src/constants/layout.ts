@@ -1,2 +1,3 @@
 export const GUTTER_PX = 24;
+export const TABLET_FROM_PX = 600;
 export const APP_MAX_WIDTH_PX = 768;

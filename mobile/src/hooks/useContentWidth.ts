@@ -1,9 +1,14 @@
 import { useWindowDimensions } from 'react-native';
-import { APP_MAX_WIDTH_PX, GUTTER_PX } from '@/constants/layout';
+import { APP_MAX_WIDTH_PX, GUTTER_PX, TABLET_FROM_PX } from '@/constants/layout';
 
 /** The width of the app's column, edge to edge. */
 export function useAppWidth(): number {
   return Math.min(useWindowDimensions().width, APP_MAX_WIDTH_PX);
+}
+
+/** Wide enough for two columns. */
+export function useIsTablet(): boolean {
+  return useAppWidth() >= TABLET_FROM_PX;
 }
 
 /** The width between the gutters. */

@@ -1,4 +1,4 @@
-import { problemOf } from '@fruit-auction/contract';
+import { formatNumber, problemOf } from '@fruit-auction/contract';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { z } from 'zod';
@@ -21,6 +21,8 @@ void i18next.use(initReactI18next).init({
   // React already keeps text as text; escaping would show "&amp;" in a business name.
   interpolation: { escapeValue: false },
 });
+
+i18next.services.formatter?.add('grouped', (value: number) => formatNumber(value));
 
 usePreferences.subscribe(({ language }) => {
   if (language !== i18next.language) void i18next.changeLanguage(language);

@@ -28,11 +28,13 @@ const texts = {
   },
 };
 
+// Hindi uses the device's own font: downloading one would hold up the sheet on a slow connection.
 const STYLE = `
   :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif }
+  :root:lang(hi) { font-family: 'Noto Sans Devanagari', 'Kohinoor Devanagari', 'Nirmala UI', system-ui }
   main { max-width: 420px; margin: 0 auto; padding: 48px 16px; overflow-wrap: anywhere }
   h1 { margin: 0; font-size: 36px; letter-spacing: -1px }
-  a:not([hidden]) { display: block; margin-top: 16px; padding: 16px; border-radius: 12px;
+  a:not([hidden]) { display: block; margin-top: 16px; padding: 16px; border-radius: 8px;
     background: CanvasText; color: Canvas; font-weight: 700; text-align: center;
     text-decoration: none }`;
 

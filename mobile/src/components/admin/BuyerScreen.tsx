@@ -74,7 +74,7 @@ export function BuyerScreen() {
         {(buyer) => (
           <View className="gap-8">
             <Standing buyer={buyer} />
-            <Business buyer={buyer} />
+            {buyer.status === 'pending' && <Business buyer={buyer} />}
             <Section title={t('buyer.account')} bleed>
               <MenuRow icon="book-open" title={t('buyer.ledger')} href={`${base}/ledger`} />
               <MenuRow
@@ -89,6 +89,7 @@ export function BuyerScreen() {
                 href={`/admin/activity?subjectId=${id}`}
               />
             </Section>
+            {buyer.status !== 'pending' && <Business buyer={buyer} />}
           </View>
         )}
       </QueryView>

@@ -81,6 +81,8 @@ export function BidBar({ lot: fetched }: { lot: Lot }) {
           variant={reason ? 'captionStrong' : 'caption'}
           tone={tone}
           maxFontSizeMultiplier={1.2}
+          numberOfLines={reason ? undefined : 1}
+          adjustsFontSizeToFit={!reason}
           className="text-center"
         >
           {reason ?? step}

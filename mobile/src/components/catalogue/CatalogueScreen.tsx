@@ -11,7 +11,7 @@ import { PagedList } from '@/components/shared/PagedList';
 import { Screen } from '@/components/shared/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Bone, Skeleton } from '@/components/ui/Skeleton';
-import { useAppWidth } from '@/hooks/useContentWidth';
+import { useIsTablet } from '@/hooks/useContentWidth';
 import { useOnline } from '@/stores/network';
 import { useUser } from '@/stores/session';
 import { classes } from '@/utils/classes';
@@ -22,7 +22,6 @@ import { CreditHero } from './CreditHero';
 import { SessionCard } from './SessionCard';
 import { ANY, useCatalogueFilter } from './useCatalogueFilter';
 
-const TWO_COLUMNS_FROM_PX = 600;
 const COLUMN_GUTTERS = ['pl-gutter pr-1.5', 'pl-1.5 pr-gutter'];
 
 function CardsSkeleton() {
@@ -39,7 +38,7 @@ export function CatalogueScreen() {
   const { profile } = useUser();
   const choices = useCatalogueFilter();
   const { filter, choose } = choices;
-  const columns = useAppWidth() >= TWO_COLUMNS_FROM_PX ? 2 : 1;
+  const columns = useIsTablet() ? 2 : 1;
 
   // While a new filter loads, the last overview keeps the tab and the live block in place.
   const placeholderData = useOnline() ? keepPreviousData : undefined;

@@ -19,7 +19,7 @@ import { crateCount, dotted, gradeAndSize } from './lotText';
 const GAP_PX = 8;
 /** How much of the next block shows, as a sign that the strip scrolls. */
 const PEEK_PX = 8;
-const MAX_BLOCK_WIDTH_PX = 420;
+const MAX_BLOCK_WIDTH_PX = 356;
 const PHOTO_FROM_PX = 300;
 
 interface SpotlightProps extends PropsWithChildren {

@@ -12,6 +12,7 @@ export function DispatchScreen() {
   return (
     <Screen title={t('common:tabs.dispatch')} layout="fixed">
       <Segmented
+        className="mx-gutter"
         options={dispatchStatuses.map((value) => ({ value, label: t(`dispatch.tabs.${value}`) }))}
         value={status}
         onChange={setStatus}

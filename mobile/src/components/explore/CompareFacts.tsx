@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { shownPrice } from '@/components/bidding/LivePrice';
 import { crateCount, priceCaption } from '@/components/catalogue/lotText';
 import { Badge } from '@/components/ui/Badge';
-import { Money } from '@/components/ui/Money';
+import { FactLine } from '@/components/ui/Fact';
+import { Money, useAmountFits } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
 import { formatWhen } from '@/utils/dates';
 import { entryName } from '@/utils/guideWording';
@@ -13,6 +14,9 @@ import { isFinal } from '@/utils/standing';
 import { Columns } from './Columns';
 import { GradeBadge } from './GradeBadge';
 import { WatchButton } from './WatchButton';
+
+/** Any larger, and a third of a phone's width breaks words. */
+const COLUMN_MAX_SCALE = 1.15;
 
 /** The one lot still on offer that is cheaper by the kilogram than every other. */
 function cheapestOf(lots: Lot[]): Lot | undefined {
@@ -22,11 +26,19 @@ function cheapestOf(lots: Lot[]): Lot | undefined {
   return best && next && lotPaisePerKg(best) < lotPaisePerKg(next) ? best : undefined;
 }
 
+const totalOf = (lot: Lot) => invoiceFor(shownPrice(lot), lot.crates).totalPaise;
+
 function Pair({ main, note }: { main: ReactNode; note?: string }) {
   return (
     <>
-      {typeof main === 'string' ? <Text variant="strong">{main}</Text> : main}
-      <Text variant="caption" tone="muted">
+      {typeof main === 'string' ? (
+        <Text variant="strong" numberOfLines={4} maxFontSizeMultiplier={COLUMN_MAX_SCALE}>
+          {main}
+        </Text>
+      ) : (
+        main
+      )}
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={COLUMN_MAX_SCALE}>
         {note}
       </Text>
     </>
@@ -37,6 +49,7 @@ export function CompareFacts({ lots }: { lots: Lot[] }) {
   const { t } = useTranslation(['explore', 'common']);
   const cheapest = cheapestOf(lots);
   const widthShare = 0.95 / lots.length;
+  const totalsFit = useAmountFits(Math.max(...lots.map(totalOf)), widthShare);
   const weight = (kg: number) => t('common:kg', { weight: formatNumber(kg) });
   const row = (label: string, cell: (lot: Lot) => ReactNode) => (
     <View className="gap-1.5 border-t border-border py-3">
@@ -75,16 +88,32 @@ export function CompareFacts({ lots }: { lots: Lot[] }) {
           note={priceCaption(lot)}
         />
       ))}
-      {row(t('compare.total'), (lot) => (
-        <Money paise={invoiceFor(shownPrice(lot), lot.crates).totalPaise} widthShare={widthShare} />
-      ))}
+      {totalsFit ? (
+        row(t('compare.total'), (lot) => <Money paise={totalOf(lot)} widthShare={widthShare} />)
+      ) : (
+        <View className="border-t border-border py-3">
+          <Text variant="label">{t('compare.total')}</Text>
+          {lots.map((lot) => (
+            <FactLine key={lot.id} label={t('common:lotNo', { number: lot.lotNo })}>
+              <Money paise={totalOf(lot)} widthShare={0.7} />
+            </FactLine>
+          ))}
+        </View>
+      )}
       {row(t('compare.weight'), (lot) => (
         <Pair main={weight(lot.netWeightKg)} note={crateCount(lot)} />
       ))}
       {row(t('compare.where'), (lot) => (
         <>
-          <Text variant="captionStrong">{lot.mandi.name}</Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="captionStrong" maxFontSizeMultiplier={COLUMN_MAX_SCALE}>
+            {lot.mandi.name}
+          </Text>
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COLUMN_MAX_SCALE}
+          >
             {lot.status === 'draft' ? formatWhen(lot.startsAt) : lot.mandi.city}
           </Text>
           <WatchButton lot={lot} className="mt-1" />

@@ -128,7 +128,7 @@ function LotAction({ lot }: { lot: Lot }) {
       {lot.status === 'live' ? (
         <Countdown lot={lot} variant="figureSmall" className="text-center" />
       ) : (
-        <Text variant="captionStrong" className="text-center">
+        <Text variant="captionStrong" className="text-center" numberOfLines={1}>
           {t(`common:lotStatus.${lot.status}`)}
         </Text>
       )}

@@ -4,9 +4,12 @@ import { View } from 'react-native';
 import { GradeBadge } from '@/components/explore/GradeBadge';
 import { Fact } from '@/components/ui/Fact';
 import { Text } from '@/components/ui/Text';
+import { useIsTablet } from '@/hooks/useContentWidth';
+import { classes } from '@/utils/classes';
 
 export function LotFacts({ lot }: { lot: Lot }) {
   const { t } = useTranslation(['bidding', 'common']);
+  const isTablet = useIsTablet();
   const kg = (weight: number) => t('common:kg', { weight: formatNumber(weight) });
   const facts = [
     [t('lot.variety'), lot.variety],
@@ -28,7 +31,7 @@ export function LotFacts({ lot }: { lot: Lot }) {
             key={label}
             label={label}
             value={value}
-            className="w-1/2 border-t border-border py-3 pr-2"
+            className={classes('border-t border-border py-3 pr-2', isTablet ? 'w-1/3' : 'w-1/2')}
           />
         ))}
       </View>

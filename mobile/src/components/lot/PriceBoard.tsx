@@ -21,7 +21,7 @@ function Price({ lot: fetched }: { lot: Lot }) {
       <Text variant="label">
         {t(`price.${lot.pricePerCratePaise === null ? 'start' : withBid}`)}
       </Text>
-      <Money paise={shownPrice(lot)} variant="figureHero" widthShare={0.7} testID="lot-price" />
+      <Money paise={shownPrice(lot)} variant="figureHero" widthShare={0.64} testID="lot-price" />
       <Text variant="caption" tone="muted">{`${t('common:perCrate')} · ${perKg}`}</Text>
     </View>
   );

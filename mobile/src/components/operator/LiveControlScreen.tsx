@@ -13,6 +13,7 @@ import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
+import { useIsTablet } from '@/hooks/useContentWidth';
 import { formatWhen } from '@/utils/dates';
 import { SESSIONS_TAB } from './links';
 import { LiveLotPanel } from './LiveLotPanel';
@@ -23,6 +24,7 @@ import { useOwnMandi } from './useOwnMandi';
 
 export function LiveControlScreen() {
   const { t } = useTranslation('operator');
+  const isTablet = useIsTablet();
   const floor = useQuery(floorQuery);
   const { sessionId } = useLocalSearchParams<{ sessionId?: string }>();
   const [relisting, setRelisting] = useState<Lot>();
@@ -52,9 +54,13 @@ export function LiveControlScreen() {
               />
             ) : (
               <Section title={t('live.lots', { count: liveLots.length })} className="px-gutter">
-                {liveLots.map((lot) => (
-                  <LiveLotPanel key={lot.id} lot={lot} />
-                ))}
+                <View className="flex-row flex-wrap justify-between gap-y-3">
+                  {liveLots.map((lot) => (
+                    <View key={lot.id} className={isTablet ? 'w-[49%]' : 'w-full'}>
+                      <LiveLotPanel lot={lot} />
+                    </View>
+                  ))}
+                </View>
               </Section>
             )}
             {nextLots.length > 1 && (

@@ -8,7 +8,7 @@ import { itemsOf } from '@/api/queries';
 import { PagedList } from '@/components/shared/PagedList';
 import { Screen } from '@/components/shared/Screen';
 import { Badge } from '@/components/ui/Badge';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
@@ -26,9 +26,10 @@ export function AdminPaymentsScreen() {
     <Screen
       title={t('common:tabs.payments')}
       layout="fixed"
-      actions={
-        <IconButton
-          icon="plus"
+      footer={
+        <Button
+          variant="outline"
+          size="small"
           label={t('admin.chooseBuyer')}
           onPress={() => router.navigate('/admin/buyers')}
         />

@@ -68,7 +68,7 @@ export function PurchasesScreen() {
         options={views.map((value) => ({ value, label: t(`views.${value}`) }))}
         value={view}
         onChange={setView}
-        className="mt-1"
+        className="mx-gutter mt-1"
       />
       <Shown query={query} empty={empty} />
       {choosing && (

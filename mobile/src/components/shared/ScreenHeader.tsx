@@ -50,7 +50,7 @@ export function ScreenHeader({ title, eyebrow, actions, compact, onBack }: Scree
   }
   if (!onBack) {
     return (
-      <View className="flex-row items-center gap-3 px-gutter py-4">
+      <View className="min-h-20 flex-row items-center gap-3 px-gutter py-3">
         {heading}
         {buttons}
       </View>

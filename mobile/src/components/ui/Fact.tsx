@@ -29,11 +29,11 @@ export function FactLine({ label, value, children, className, testID }: FactProp
       className={classes('flex-row items-center justify-between gap-4 py-1.5', className)}
       testID={testID}
     >
-      <Text tone="muted" className="shrink">
+      <Text tone="muted" className={children ? 'shrink' : 'max-w-[55%]'}>
         {label}
       </Text>
       {children ?? (
-        <Text variant="strong" className="shrink text-right">
+        <Text variant="strong" className="flex-1 text-right">
           {value}
         </Text>
       )}

@@ -16,7 +16,7 @@ export function HeroBlock({ onPress, testID, children }: HeroBlockProps) {
       role="button"
       onPress={() => onPress()}
       testID={testID}
-      className="bg-primary active:opacity-80"
+      className="grow bg-primary active:opacity-80"
     >
       <SchemeScope scheme={opposite} className="gap-1 p-gutter">
         {children}

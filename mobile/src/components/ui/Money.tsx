@@ -16,14 +16,24 @@ export interface MoneyProps extends Omit<TextProps, 'children'> {
   widthShare?: number;
 }
 
+/** The size on the screen at which `text` would just fill its share of the width. */
+function useFittingPx(text: string, widthShare: number): number {
+  return (useContentWidth() * widthShare) / (text.length * DIGIT_EM);
+}
+
+/** False when the amount needs more room, even at the smallest size. */
+export function useAmountFits(paise: number, widthShare: number): boolean {
+  return useFittingPx(formatRupees(paise), widthShare) >= MIN_SIZE_PX;
+}
+
 /** An amount is never wrapped or cut: a long one is set smaller. */
 export function Money(props: MoneyProps) {
   const { paise, sign = '', widthShare = 1, variant = 'figure', style, ...rest } = props;
   const amount = sign + formatRupees(paise);
   const { size, maxScale, tracking = 0 } = textVariants[variant];
   const scale = Math.min(useWindowDimensions().fontScale, maxScale);
-  const fittingSize = (useContentWidth() * widthShare) / (amount.length * DIGIT_EM * scale);
-  const fontSize = Math.max(MIN_SIZE_PX, Math.min(size, Math.floor(fittingSize)));
+  const fittingPx = Math.max(MIN_SIZE_PX, Math.floor(useFittingPx(amount, widthShare)));
+  const fontSize = Math.min(size, fittingPx / scale);
   return (
     <Text
       variant={variant}

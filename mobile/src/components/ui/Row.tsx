@@ -28,16 +28,19 @@ export function Row(props: RowProps) {
   const content = (
     <>
       {props.leading}
-      <View className="flex-1 gap-1">
-        {title ? <Text variant="subheading">{title}</Text> : null}
-        {subtitle ? (
-          <Text variant="caption" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-        {props.children}
+      {/* What would take over half the width goes under the words, rather than squeeze them. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+        <View className="grow basis-1/2 gap-1">
+          {title ? <Text variant="subheading">{title}</Text> : null}
+          {subtitle ? (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {props.children}
+        </View>
+        {trailing ? <View className="items-end gap-1">{trailing}</View> : null}
       </View>
-      {trailing ? <View className="items-end gap-1">{trailing}</View> : null}
       {props.chevron && <Icon name="chevron-right" tone="muted" />}
     </>
   );

@@ -29,7 +29,7 @@ export default {
   months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
   lotNo: 'Lot {{number}}',
   crates_one: '{{count}} crate',
-  crates_other: '{{count}} crates',
+  crates_other: '{{count, grouped}} crates',
   kg: '{{weight}} kg',
   perCrate: 'per crate',
   perKg: '{{price}}/kg',

@@ -32,7 +32,7 @@ export default {
   months: 'जन॰ फ़र॰ मार्च अप्रैल मई जून जुल॰ अग॰ सित॰ अक्टू॰ नव॰ दिस॰',
   lotNo: 'लॉट {{number}}',
   crates_one: '{{count}} क्रेट',
-  crates_other: '{{count}} क्रेट',
+  crates_other: '{{count, grouped}} क्रेट',
   kg: '{{weight}} किलो',
   perCrate: 'प्रति क्रेट',
   perKg: '{{price}}/किलो',
