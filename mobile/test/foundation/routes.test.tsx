@@ -44,7 +44,8 @@ async function open(path, user) {
   }
   const query = `fruit=Apple&sessionId=${randomUUID()}&lots=${randomUUID()},${randomUUID()}`;
   const app = renderRouter(APP_FOLDER, { initialUrl: `${path}?${query}` });
-  for (const _load of ['the sign-in', 'the screen', 'its parts']) await passTime(300);
+  // The sign-in, the screen and its parts each load once the one before has been drawn.
+  for (let load = 0; load < 3; load++) await passTime(300);
   return app;
 }
 

@@ -1,7 +1,6 @@
 import type { Route } from '@fruit-auction/contract';
 import type { Reply } from '@/api/client';
 import { useAction } from '@/hooks/useAction';
-import { toast } from '@/stores/overlays';
 import { toastError } from '@/utils/toastError';
 
 /** A one-tap change to a lot or session. Having no form, it shows a refusal as a toast. */
