@@ -12,7 +12,9 @@ export const toLiveControl = (sessionId: string) =>
   router.dismissTo({ pathname: LIVE_TAB, params: { sessionId } });
 
 /** The day's work on a session, for the screen's footer. */
-export function SessionMainActions({ session: { id, status } }: { session: Session }) {
+export function SessionMainActions({ session }: { session: Session }) {
+  const { id, status } = session;
+  const isEmpty = session.lotCount === 0;
   const { t } = useTranslation('operator');
   const open = useFloorAction(catalogueRoutes.openSession);
   const online = useOnline();
@@ -20,15 +22,21 @@ export function SessionMainActions({ session: { id, status } }: { session: Sessi
     <View className="flex-row gap-2">
       <Button
         label={t('session.addLot')}
-        variant="outline"
+        variant={isEmpty ? 'primary' : 'outline'}
         className="shrink grow"
         onPress={() => router.push(lotEditorHref(id))}
       />
       {status === 'live' ? (
-        <Button label={t('live.title')} className="shrink grow" onPress={() => toLiveControl(id)} />
+        <Button
+          label={t('live.title')}
+          variant={isEmpty ? 'outline' : 'primary'}
+          className="shrink grow"
+          onPress={() => toLiveControl(id)}
+        />
       ) : (
         <Button
           label={t('session.open')}
+          variant={isEmpty ? 'outline' : 'primary'}
           className="shrink grow"
           loading={open.isPending}
           disabled={!online}

@@ -27,17 +27,19 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }) {
           <Text variant="caption" tone="muted" numberOfLines={2}>
             {dotted(t('common:gradeNamed', { grade }), crateCount(purchase), mandi.name)}
           </Text>
-          <View className="flex-row flex-wrap items-baseline justify-end gap-x-2">
-            {purchase.payment === 'part_paid' && (
-              <Text variant="captionStrong" tone="danger" className="grow">
-                {t('amountDue', { amount: formatRupees(purchase.duePaise) })}
-              </Text>
-            )}
-            <Money paise={purchase.totalPaise} variant="figureSmall" widthShare={0.7} />
-          </View>
+          {purchase.payment === 'part_paid' && (
+            <Text variant="captionStrong" tone="danger">
+              {t('amountDue', { amount: formatRupees(purchase.duePaise) })}
+            </Text>
+          )}
         </View>
       </View>
-      <StatusBadges purchase={purchase} />
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2">
+        <View className="max-w-full grow">
+          <StatusBadges purchase={purchase} />
+        </View>
+        <Money paise={purchase.totalPaise} variant="figureSmall" />
+      </View>
     </Pressable>
   );
 }

@@ -57,7 +57,7 @@ export function ScreenHeader({ title, eyebrow, actions, compact, onBack }: Scree
     );
   }
   return (
-    <View className="px-gutter pb-4 pt-2">
+    <View className="gap-1 px-gutter pb-3 pt-2">
       <View className="flex-row items-center justify-between">
         <Pressable
           role="button"
