@@ -34,6 +34,8 @@ export function ActivityScreen() {
   return (
     <Screen title={t('activity.title')} back="/admin/market" layout="fixed">
       <PagedList
+        // No row can be pressed, so a keyboard needs the list itself to scroll it.
+        tabIndex={0}
         query={actions}
         renderItem={(entry) => <ActionRow entry={entry} />}
         empty={{ icon: 'clock', title: t('activity.none'), message: t('activity.noneHint') }}

@@ -111,7 +111,7 @@ export function CompareFacts({ lots }: { lots: Lot[] }) {
           <Text
             variant="caption"
             tone="muted"
-            numberOfLines={2}
+            numberOfLines={lot.status === 'draft' ? 2 : 1}
             maxFontSizeMultiplier={COLUMN_MAX_SCALE}
           >
             {lot.status === 'draft' ? formatWhen(lot.startsAt) : lot.mandi.city}
