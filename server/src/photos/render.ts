@@ -17,6 +17,8 @@ const THUMBNAIL_STEPS = [
 
 // Each file is read once, so libvips's cache would only hold memory and deleted files.
 sharp.cache(false);
+// One thread, so that a photo never takes the cores that bids need.
+sharp.concurrency(1);
 
 export interface RenderedPhoto {
   jpegs: Record<Rendition, Buffer>;

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyReply } from 'fastify';
 import { Refusal } from '../../http/errors';
 
@@ -12,6 +13,17 @@ export interface Download {
   format: keyof typeof contentTypes;
   /** Pulled only as fast as the reader takes it, and dropped when the reader leaves. */
   chunks: AsyncIterable<Uint8Array | string>;
+}
+
+/** Rests after each chunk for as long as it took to make, which leaves the server to the bids. */
+async function* paced(chunks: Download['chunks']) {
+  let startedMs = performance.now();
+  for await (const chunk of chunks) {
+    const workedMs = performance.now() - startedMs;
+    yield chunk;
+    await sleep(workedMs);
+    startedMs = performance.now();
+  }
 }
 
 /** Returns the function that streams a file to a buyer, who may have only a few under way. */
@@ -30,6 +42,6 @@ export function downloads() {
       .type(contentTypes[format])
       .header('content-disposition', `attachment; filename="${name}.${format}"`)
       .header('access-control-expose-headers', 'content-disposition')
-      .send(Readable.from(chunks, { objectMode: false }));
+      .send(Readable.from(paced(chunks), { objectMode: false }));
   };
 }

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { istDay, istTime, paisePerKg, type PurchaseFilter } from '@fruit-auction/contract';
 import type { Context } from '../../context';
 import { pageOfSales } from '../history';
@@ -6,7 +5,7 @@ import type { Sale } from '../purchase-view';
 import { csvHeader, csvRows, rupees, type Cell } from './csv';
 import type { Download } from './downloads';
 
-const ROWS_PER_QUERY = 100;
+const ROWS_PER_QUERY = 50;
 
 const paidWords = { due: 'Due', part_paid: 'Part-paid', paid: 'Paid' };
 
@@ -46,8 +45,6 @@ async function* write(ctx: Context, buyerId: string, filter: PurchaseFilter) {
     const page = await pageOfSales(ctx, buyerId, { ...filter, cursor, limit: ROWS_PER_QUERY });
     yield csvRows(page.items.map((sale) => Object.values(columns).map((read) => read(sale))));
     cursor = page.nextCursor ?? undefined;
-    // The demo's in-process database answers without ever letting other requests run.
-    await nextTurn();
   } while (cursor);
 }
 
