@@ -6,5 +6,6 @@ import { ROOT } from './lib/run.js';
 const { npm_command: command, npm_config_local_prefix: projectDir } = process.env;
 const isInstallInCheckout = projectDir === ROOT && !['pack', 'publish'].includes(command);
 
-if (isInstallInCheckout) dependencies().markFresh();
-else await buildAll();
+if (!isInstallInCheckout) await buildAll();
+// npm sets this when it leaves out the build tools.
+else if (process.env.NODE_ENV !== 'production') dependencies().markFresh();

@@ -24,9 +24,11 @@ async function compressBeside(file) {
   await writeFile(inRoot(`${file}.gz`), await promisify(gzip)(contents, { level: 9 }));
 }
 
+export const webBuild = () =>
+  freshness('mobile/dist/.built-from', ['mobile', 'contract', 'package-lock.json']);
+
 export async function ensureWebBuild() {
-  const sources = ['mobile', 'contract', 'package-lock.json'];
-  const { isFresh, markFresh } = freshness('mobile/dist/.built-from', sources);
+  const { isFresh, markFresh } = webBuild();
   if (isFresh) return;
   await step('Building the web app (a minute or two)', async () => {
     await npmOrExit(['run', 'export:web', '--workspace=mobile']);

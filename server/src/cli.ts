@@ -12,6 +12,7 @@ program
   .command('demo')
   .description('run the whole product on sample data, with a simulated market')
   .option('--lan', 'let phones on this network in; anyone there can sign in as the admin')
+  .option('--seed-only', 'make the sample data, and exit')
   .action(async (options) => (await import('./commands/demo')).runDemo(options));
 
 program
