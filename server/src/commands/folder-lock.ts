@@ -23,8 +23,12 @@ export async function lockFolder(folder: string) {
     console.error('The data folder is locked. Waiting to see whether its owner still runs…');
   }
   const retries = { retries: ABANDONED_AFTER_MS / RETRY_MS + 8, factor: 1, minTimeout: RETRY_MS };
-  return lockfile.lock(folder, { ...options, retries }).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'ELOCKED') throw error;
-    throw new StartupError(`Another process is using ${folder}. Stop it, or set DATA_DIR.`);
-  });
+  const release = await lockfile
+    .lock(folder, { ...options, retries })
+    .catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ELOCKED') throw error;
+      throw new StartupError(`Another process is using ${folder}. Stop it, or set DATA_DIR.`);
+    });
+  // Given any argument, as by `.then`, the library would take it for a callback.
+  return () => release();
 }
