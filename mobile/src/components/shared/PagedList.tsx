@@ -1,7 +1,7 @@
 import type { Page } from '@fruit-auction/contract';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemsOf } from '@/api/queries';
@@ -37,12 +37,18 @@ export function PagedList<Item, Row extends { id: string } = Item & { id: string
 ) {
   const { query, renderItem, empty, header, skeleton, toRows, onRefresh, offlineBar, ...list } =
     props;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const pull = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   const rows = useMemo(() => {
     const items = itemsOf(query.data);
     return toRows ? toRows(items) : (items as unknown as Row[]);
   }, [query.data, toRows]);
+
+  // A new function would redraw every row in view each time that a page arrives.
+  const renderRow = useCallback(
+    ({ item, index }: { item: Row; index: number }) => renderItem(item, index),
+    [renderItem],
+  );
 
   const readNextPage = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -53,7 +59,8 @@ export function PagedList<Item, Row extends { id: string } = Item & { id: string
       {offlineBar !== false && <OfflineBar query={query} />}
       <FlashList
         data={rows}
-        renderItem={({ item, index }) => renderItem(item, index)}
+        renderItem={renderRow}
+        extraData={i18n.language}
         keyExtractor={(row) => row.id}
         keyboardShouldPersistTaps="handled"
         // Anchoring would keep a new first row out of sight above the old one.
