@@ -48,8 +48,9 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     connectionTimeoutMillis: 10_000,
     // A frozen server must not hold a lot's lock for ever.
     idle_in_transaction_session_timeout: 30_000,
-    // Compiling costs more than any of these short statements.
-    options: '-c jit=off',
+    // Compiling costs more than any of these short statements. The default page cost, meant for
+    // spinning disks, sends a big buyer's totals through the whole table instead of their index.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // Without listeners, a dropped connection would end the process.
   pool.on('error', () => undefined);
